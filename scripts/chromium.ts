@@ -7,9 +7,11 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, a Chromium on PATH, or Playwright's own download. */
 export function findChromium(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find((file) => file && existsSync(file));
+  return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find(
+    (file) => file && existsSync(file),
+  );
 }
 
 export const launchOptions: LaunchOptions = { executablePath: findChromium(), args: ['--disable-quic'] };

@@ -1,0 +1,77 @@
+import { binomialCounts, binomialProbabilities } from '@/stats/binomial';
+import { binIndex, countInBins, latticeBins, type Bins } from '@/stats/bins';
+import type { Normal } from '@/stats/normal';
+import { bernoulliSample, resampleInto, type Random } from '@/stats/random';
+import { mean, momentsOf, NO_MOMENTS, standardError, type Moments } from '@/stats/summary';
+
+import type { Population } from './population';
+
+export const MOST_SAMPLES = 100_000;
+export const BINS_PER_SE = 3;
+const LARGEST_BATCH = 1000;
+
+/** What is fixed before the first draw. */
+export interface SamplingPlan {
+  population: Population;
+  n: number;
+  bins: Bins;
+  theory: Normal & { skew: number };
+  /** For proportions, the binomial probability of each bin. */
+  exact?: number[];
+}
+
+/** The means are kept as bin counts and moments, so a run is the same size however long it gets. */
+export interface SamplingRun {
+  plan: SamplingPlan;
+  counts: number[];
+  moments: Moments;
+  lastSample: number[];
+  lastBatch: number;
+}
+
+function exactShares(bins: Bins, n: number, p: number): number[] {
+  const shares = countInBins(bins, []);
+  binomialProbabilities(n, p).forEach((probability, k) => (shares[binIndex(bins, k / n)] += probability));
+  return shares;
+}
+
+export function startRun(population: Population, n: number): SamplingRun {
+  const se = standardError(population.sd, n);
+  const bins = latticeBins(...population.extent, population.step / n, se / BINS_PER_SE);
+  const theory = { mean: population.mean, sd: se, skew: population.skew / Math.sqrt(n) };
+  const exact = population.kind === 'prop' ? exactShares(bins, n, population.mean) : undefined;
+  const plan = { population, n, bins, theory, exact };
+  return { plan, counts: countInBins(bins, []), moments: NO_MOMENTS, lastSample: [], lastBatch: 0 };
+}
+
+function drawBatch(
+  { population, n }: SamplingPlan,
+  size: number,
+  random: Random,
+): { means: number[]; lastSample: number[] } {
+  if (population.kind === 'prop') {
+    // Only the last sample is shown, so only it needs its individual outcomes.
+    const means = binomialCounts(random, size - 1, n, population.mean).map((successes) => successes / n);
+    const lastSample = bernoulliSample(random, n, population.mean);
+    return { means: [...means, mean(lastSample)], lastSample };
+  }
+  const lastSample = new Array<number>(n).fill(0);
+  const means = Array.from(
+    { length: size },
+    () => resampleInto(lastSample, random, population.dataset.values) / n,
+  );
+  return { means, lastSample };
+}
+
+export function drawSamples(run: SamplingRun, requested: number, random: Random): SamplingRun {
+  const size = Math.min(requested, LARGEST_BATCH, MOST_SAMPLES - run.moments.count);
+  if (size <= 0) return run;
+  const { means, lastSample } = drawBatch(run.plan, size, random);
+  return {
+    plan: run.plan,
+    counts: countInBins(run.plan.bins, means, run.counts),
+    moments: momentsOf(means, run.moments),
+    lastSample,
+    lastBatch: size,
+  };
+}
