@@ -1,0 +1,108 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { Size } from '@/components/ui/Measured';
+import { Txt } from '@/components/ui/Txt';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useLayout } from '@/theme/layout';
+import type { Span } from '@/utils/numbers';
+
+import { FrameContext, linearScale, YScaleContext, type Margins } from './frame';
+import { TouchSurface, type TouchHandlers } from './TouchSurface';
+
+const UNIT: Span = [0, 1];
+
+export interface PlotProps {
+  name: string;
+  /** What a screen reader says, with the current figures. */
+  summary: string;
+  /** Whether a change of summary is read out unprompted. True for a screen's main plot. */
+  announces?: boolean;
+  size: Size;
+  margins: Margins;
+  /** Room below the x axis for marks of the plot's own. */
+  footer?: number;
+  x?: Span;
+  y?: Span;
+  /** What to tap, while the plot is empty. */
+  hint?: string;
+  touch?: TouchHandlers;
+  children: ReactNode;
+}
+
+/** Gives its marks their scales. The box with the test id and the summary is the data area, without margins. */
+export function Plot({
+  name,
+  summary,
+  announces,
+  size,
+  margins,
+  footer = 0,
+  x = UNIT,
+  y = UNIT,
+  hint,
+  touch,
+  children,
+}: PlotProps): ReactNode {
+  const { plotFont: font, scale: weight } = useLayout();
+  useAnnouncement(announces ? summary : undefined);
+
+  const { width, height } = size;
+  const { left, top } = margins;
+  const right = Math.max(left + 1, width - margins.right);
+  const bottom = Math.max(top + 1, height - margins.bottom - footer);
+  const [xLow, xHigh] = x;
+  const [yLow, yHigh] = y;
+  const frame = useMemo(
+    () => ({
+      width,
+      height,
+      left,
+      right,
+      top,
+      bottom,
+      font,
+      weight,
+      x: linearScale([xLow, xHigh], left, right),
+    }),
+    [width, height, left, right, top, bottom, font, weight, xLow, xHigh],
+  );
+  const yScale = useMemo(() => linearScale([yLow, yHigh], bottom, top), [yLow, yHigh, bottom, top]);
+
+  return (
+    <View style={{ width, height }}>
+      <View
+        testID={`plot-${name}`}
+        accessible
+        role="img"
+        aria-label={summary}
+        style={{ marginLeft: left, marginTop: top, width: right - left, height: bottom - top + footer }}
+      >
+        <FrameContext value={frame}>
+          <YScaleContext value={yScale}>
+            <View style={{ position: 'absolute', left: -left, top: -top, width, height }}>
+              <Svg width={width} height={height}>
+                {children}
+              </Svg>
+              {touch && <TouchSurface {...touch} />}
+            </View>
+          </YScaleContext>
+        </FrameContext>
+        {hint && <Hint>{hint}</Hint>}
+      </View>
+    </View>
+  );
+}
+
+function Hint({ children }: { children: string }): ReactNode {
+  return (
+    <View pointerEvents="none" className="items-center justify-center px-2" style={StyleSheet.absoluteFill}>
+      <View className="rounded-control border border-surface bg-page px-3 py-1.5">
+        <Txt variant="caption" tight centred>
+          {children}
+        </Txt>
+      </View>
+    </View>
+  );
+}

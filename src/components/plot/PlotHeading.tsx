@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Txt } from '@/components/ui/Txt';
+import { textWidth } from '@/theme/fonts';
+import { useLayout } from '@/theme/layout';
+
+export function headingHeight(plotFont: number): number {
+  return Math.round(1.8 * plotFont);
+}
+
+/** A plot's name and its figures on one line. The figures shrink rather than wrap or clip. */
+export function PlotHeading({
+  title,
+  detail = '',
+  width,
+}: {
+  title: string;
+  detail?: string;
+  width: number;
+}): ReactNode {
+  const { plotFont, isCompact, scale } = useLayout();
+  const room = width - textWidth(title, 1.08 * plotFont) - 6;
+  const shrink = Math.min(1, room / textWidth(detail, 0.94 * plotFont));
+  const size = isCompact ? 11.5 : 13;
+  return (
+    <View
+      className="flex-row items-center justify-between"
+      style={{ width, height: headingHeight(plotFont), gap: 6 * scale }}
+    >
+      <Txt variant="strong" size={size + 1.5} tight>
+        {title}
+      </Txt>
+      <Txt variant="caption" size={size * shrink} tight numberOfLines={1} style={{ flexShrink: 1 }}>
+        {detail}
+      </Txt>
+    </View>
+  );
+}

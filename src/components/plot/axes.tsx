@@ -1,0 +1,110 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactNode } from 'react';
+import { G, Text } from 'react-native-svg';
+
+import { FONTS, textWidth } from '@/theme/fonts';
+import { usePalette } from '@/theme/palette';
+import { formatPlain } from '@/utils/format';
+import { clamp, type Span } from '@/utils/numbers';
+
+import { useFrame, useYScale, type Frame } from './frame';
+import { Stroke } from './ink';
+import { lineBetween, pathOf } from './paths';
+
+interface AxisProps {
+  /** Round values are chosen when these are not given. */
+  ticks?: readonly number[];
+  format?(value: number): string;
+}
+
+function roundTicks(span: Span, count: number): number[] {
+  return scaleLinear().domain(span).ticks(count);
+}
+
+/** Tick labels that clear each other and the unit: every one, or every second, third and so on. */
+function fitLabels(
+  ticks: readonly number[],
+  format: (value: number) => string,
+  { x, width, font }: Frame,
+  unitWidth: number,
+): { text: string; x: number }[] {
+  const labels = ticks.map((tick) => {
+    const text = format(tick);
+    const half = textWidth(text, font) / 2;
+    return {
+      text,
+      half,
+      x: clamp(x(tick), half, width - half),
+      isNearTick: x(tick) > half / 2 && x(tick) < width - half / 2,
+    };
+  });
+  const widest = 2 * Math.max(...labels.map(({ half }) => half)) + 0.6 * font;
+  const stride = ticks.length > 1 ? Math.ceil(widest / (x(ticks[1]) - x(ticks[0]))) : 1;
+  return labels.filter(
+    (label, index) => index % stride === 0 && label.isNearTick && label.x + label.half <= width - unitWidth,
+  );
+}
+
+/** The baseline and vertical grid lines. `bare` leaves the labels to a plot below that shares the axis. */
+export function XAxis({
+  ticks,
+  format = formatPlain,
+  unit,
+  bare,
+}: AxisProps & { unit?: string; bare?: boolean }): ReactNode {
+  const frame = useFrame();
+  const { x, left, right, top, bottom, font, width } = frame;
+  const palette = usePalette();
+  const values = ticks ?? roundTicks(x.span, clamp((right - left) / (5 * font), 3, 8));
+  const baseline = bottom + 1.25 * font;
+  return (
+    <>
+      <Stroke tone="surface" d={pathOf(values, (tick) => lineBetween(x(tick), top, x(tick), bottom))} />
+      <Stroke tone="outline" d={lineBetween(left, bottom, right, bottom)} />
+      {!bare && (
+        <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={font}>
+          {fitLabels(values, format, frame, unit ? textWidth(unit, font) + 0.3 * font : 0).map(
+            (label, index) => (
+              <Text key={index} x={label.x} y={baseline} textAnchor="middle">
+                {label.text}
+              </Text>
+            ),
+          )}
+          {unit && (
+            <Text x={width - 1} y={baseline} textAnchor="end">
+              {unit}
+            </Text>
+          )}
+        </G>
+      )}
+    </>
+  );
+}
+
+/** Horizontal grid lines and their labels. */
+export function YAxis({ ticks, format = formatPlain }: AxisProps): ReactNode {
+  const { left, right, top, bottom, font } = useFrame();
+  const y = useYScale();
+  const palette = usePalette();
+  const values = ticks ?? roundTicks(y.span, clamp((bottom - top) / (4.5 * font), 1.5, 5));
+  const stride = values.length > 1 ? Math.ceil((1.5 * font) / Math.abs(y(values[1]) - y(values[0]))) : 1;
+  return (
+    <>
+      <Stroke tone="surface" d={pathOf(values, (tick) => lineBetween(left, y(tick), right, y(tick)))} />
+      <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={font}>
+        {values
+          .filter((_, index) => index % stride === 0)
+          .map((tick, index) => (
+            <Text
+              key={index}
+              x={left - 0.45 * font}
+              y={Math.min(y(tick) + 0.35 * font, bottom + 0.1 * font)}
+              textAnchor="end"
+            >
+              {format(tick)}
+            </Text>
+          ))}
+      </G>
+    </>
+  );
+}

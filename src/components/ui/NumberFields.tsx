@@ -1,0 +1,145 @@
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { Platform, View, type KeyboardTypeOptions } from 'react-native';
+
+import { textWidth } from '@/theme/fonts';
+import { useLayout } from '@/theme/layout';
+import { readTypedNumber, type NumberRange } from '@/utils/typedNumber';
+
+import { Problem, TextField } from './TextField';
+import { Txt } from './Txt';
+import { commitTyping, holdTyping } from './typing';
+
+export interface NumberFieldSpec {
+  name: string;
+  label: string;
+  symbol: string;
+  value: number;
+  range: NumberRange;
+  onChange(value: number): void;
+}
+
+/** It is shown only while the field still holds the value that it was about. */
+interface Complaint {
+  name: string;
+  message: string;
+  value: number;
+}
+
+function keypadFor({ min, decimals }: NumberRange): KeyboardTypeOptions {
+  // An iPhone's decimal pad has no minus key.
+  if (min < 0) return Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+  return decimals === 0 ? 'number-pad' : 'decimal-pad';
+}
+
+interface InputProps extends Omit<NumberFieldSpec, 'symbol'> {
+  hasProblem: boolean;
+  onComplaint(complaint: Complaint | undefined): void;
+}
+
+function NumberInput({
+  name,
+  label,
+  value,
+  range,
+  hasProblem,
+  onChange,
+  onComplaint,
+}: InputProps): ReactNode {
+  const { scale, plotFont } = useLayout();
+  const [typed, setTyped] = useState<string>();
+  useEffect(() => () => void commitTyping(), []);
+
+  const commit = (text: string): boolean => {
+    const reading = readTypedNumber(text, range);
+    setTyped(undefined);
+    onComplaint(
+      reading.problem ? { name, message: reading.problem, value: reading.value ?? value } : undefined,
+    );
+    if (reading.value !== undefined) onChange(reading.value);
+    return reading.value !== undefined;
+  };
+  const text = typed ?? String(value);
+  return (
+    <TextField
+      name={name}
+      label={label}
+      hasProblem={hasProblem}
+      value={text}
+      keyboardType={keypadFor(range)}
+      onChangeText={(next) => {
+        setTyped(next);
+        holdTyping(() => commit(next));
+      }}
+      onSubmitEditing={commitTyping}
+      onBlur={commitTyping}
+      style={{
+        textAlign: 'center',
+        flexShrink: 1,
+        minWidth: 52,
+        width: Math.max(68 * scale, 14 + textWidth(text.slice(0, 13), 1.4 * plotFont)),
+      }}
+    />
+  );
+}
+
+interface Props {
+  fields: NumberFieldSpec[];
+  /** Arranges the inputs. Any message goes below them, across the full width. */
+  children(inputs: ReactNode[]): ReactNode;
+}
+
+export function NumberFields({ fields, children }: Props): ReactNode {
+  const [complaint, setComplaint] = useState<Complaint>();
+  const current = fields.some(({ name, value }) => name === complaint?.name && value === complaint.value)
+    ? complaint
+    : undefined;
+  return (
+    <View>
+      {children(
+        fields.map((field) => (
+          <NumberInput
+            key={field.name}
+            {...field}
+            hasProblem={current?.name === field.name}
+            onComplaint={setComplaint}
+          />
+        )),
+      )}
+      {current && <Problem name={current.name} message={current.message} />}
+    </View>
+  );
+}
+
+/** Typed fields side by side, each after its symbol. */
+export function FieldRow({
+  fields,
+  title,
+  children,
+}: {
+  fields: NumberFieldSpec[];
+  title?: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <NumberFields fields={fields}>
+      {(inputs) => (
+        <View className="flex-row items-center gap-2">
+          {title && (
+            <Txt style={{ flexGrow: 1 }} tight>
+              {title}
+            </Txt>
+          )}
+          {fields.map(({ name, symbol }, index) => (
+            <Fragment key={name}>
+              <Txt variant="strong" tight>
+                {symbol}
+              </Txt>
+              {inputs[index]}
+            </Fragment>
+          ))}
+          {children}
+        </View>
+      )}
+    </NumberFields>
+  );
+}

@@ -1,0 +1,57 @@
+import { useContext, type ReactNode } from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+
+import { FONTS } from '@/theme/fonts';
+import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
+import { SchemeContext, usePalette } from '@/theme/palette';
+
+import { TARGET_SIZE } from './Touchable';
+import { Txt } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Props extends TextInputProps {
+  name: string;
+  label: string;
+  hasProblem: boolean;
+  style?: TextStyle;
+}
+
+export function TextField({ name, label, hasProblem, style, ...rest }: Props): ReactNode {
+  const palette = usePalette();
+  const { scale } = useLayout();
+  return (
+    <TextInput
+      testID={`field-${name}`}
+      aria-label={label}
+      autoCorrect={false}
+      autoComplete="off"
+      selectTextOnFocus
+      // Android would otherwise cover the whole screen with its own editor in landscape.
+      disableFullscreenUI
+      returnKeyType="done"
+      keyboardAppearance={useContext(SchemeContext)}
+      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+      style={{
+        height: TARGET_SIZE * scale,
+        paddingVertical: 0,
+        borderWidth: 1,
+        borderRadius: 12,
+        borderColor: hasProblem ? palette.yellow : palette.outline,
+        color: palette.text,
+        fontFamily: FONTS.bold,
+        fontSize: 16 * scale,
+        ...style,
+      }}
+      {...rest}
+    />
+  );
+}
+
+export function Problem({ name, message }: { name: string; message: string }): ReactNode {
+  useAnnouncement(message, { onMount: true });
+  return (
+    <Txt testID={`problem-${name}`} variant="caption" tone="yellowText">
+      {message}
+    </Txt>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { FONTS } from '@/theme/fonts';
+import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
+import { usePalette, type Tone } from '@/theme/palette';
+
+const VARIANTS = {
+  title: { font: FONTS.display, size: 21 },
+  heading: { font: FONTS.display, size: 15 },
+  strong: { font: FONTS.bold, size: 14 },
+  body: { font: FONTS.regular, size: 14 },
+  caption: { font: FONTS.regular, size: 12.5 },
+};
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  size?: number;
+  centred?: boolean;
+  /** For text in a fixed space: it follows the system's text size only so far. */
+  tight?: boolean;
+}
+
+export function Txt({ variant = 'body', tone, size, centred, tight, style, ...rest }: Props): ReactNode {
+  const palette = usePalette();
+  const fontSize = (size ?? VARIANTS[variant].size) * useLayout().scale;
+  return (
+    <Text
+      maxFontSizeMultiplier={tight ? TIGHT_FONT_SCALE : 2}
+      style={{
+        fontFamily: VARIANTS[variant].font,
+        fontSize,
+        lineHeight: Math.round(fontSize * 1.33),
+        fontVariant: ['tabular-nums'],
+        color: palette[tone ?? (variant === 'caption' ? 'muted' : 'text')],
+        textAlign: centred ? 'center' : undefined,
+        ...(style as object),
+      }}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+export interface SliderProps {
+  name: string;
+  label: string;
+  valueText: string;
+  stop: number;
+  lastStop: number;
+  onSlide(stop: number): void;
+  onRelease(stop: number): void;
+  /** An arrow key, or a screen reader's swipe. */
+  onStep(direction: 1 | -1): void;
+}

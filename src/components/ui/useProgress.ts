@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+
+/** Runs from 0 to 1 once, on mounting. With reduced motion Reanimated jumps straight to 1. */
+export function useProgress(duration: number): SharedValue<number> {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withTiming(1, { duration, easing: Easing.linear }));
+  }, [progress, duration]);
+  return progress;
+}
+
+/** How far through the stretch from `start` to `end` the progress is, eased at both ends. */
+export function phaseOf(progress: number, start: number, end: number): number {
+  'worklet';
+  const t = Math.min(1, Math.max(0, (progress - start) / (end - start)));
+  return t * t * (3 - 2 * t);
+}
