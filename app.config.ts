@@ -6,9 +6,15 @@ import { version } from './package.json';
 const APP_ID = 'org.statisticsconceptsimulator.app';
 
 // Android's template and the libraries ask for these unless each is blocked by name.
-const DEFAULT_PERMISSIONS = ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+const DEFAULT_PERMISSIONS = [
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+];
 // A development build loads its code from Metro, so it alone keeps the network.
-const blocked = process.env.APP_VARIANT === 'development' ? DEFAULT_PERMISSIONS : [...DEFAULT_PERMISSIONS, 'INTERNET'];
+const blocked =
+  process.env.APP_VARIANT === 'development' ? DEFAULT_PERMISSIONS : [...DEFAULT_PERMISSIONS, 'INTERNET'];
 
 const config: ExpoConfig = {
   name: 'Statistics Concept Simulator',

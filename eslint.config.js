@@ -2,15 +2,28 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const FEATURES = ['sampling', 'scatter', 'guess', 'coverage', 'power', 'saved'].map((name) => `components/${name}`);
+const FEATURES = ['sampling', 'scatter', 'guess', 'coverage', 'power', 'saved'].map(
+  (name) => `components/${name}`,
+);
 // Each layer imports only from later ones, and folders in one layer do not import one another.
-const STACK = [['app'], FEATURES, ['components/shell'], ['hooks'], ['services'], ['config'], ['models'], ['stats']];
+const STACK = [
+  ['app'],
+  FEATURES,
+  ['components/shell'],
+  ['stores'],
+  ['services'],
+  ['config'],
+  ['models'],
+  ['stats'],
+];
 const TOOLKIT = [['components/plot'], ['components/ui'], ['theme'], ['utils']];
 
 const forbid = (target, folders) =>
   folders.filter((from) => from !== target).map((from) => ({ target: `src/${target}`, from: `src/${from}` }));
 const oneWay = (layers) =>
-  layers.flatMap((layer, depth) => layer.flatMap((folder) => forbid(folder, layers.slice(0, depth + 1).flat())));
+  layers.flatMap((layer, depth) =>
+    layer.flatMap((folder) => forbid(folder, layers.slice(0, depth + 1).flat())),
+  );
 
 const zones = [
   ...oneWay(STACK),
@@ -33,7 +46,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]', message: 'Colours live in theme/colours.json.' },
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
+          message: 'Colours live in theme/colours.json.',
+        },
         {
           selector: 'MemberExpression[property.name=/^(toSorted|groupBy)$/]',
           message: 'Hermes, the engine on phones, lacks this function.',

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { CorrelationCard, RegressionCard } from '@/components/scatter/ScatterCards';
+import { HandleFields, ScatterButtons, ScatterControls } from '@/components/scatter/ScatterControls';
+import { ScatterFigures } from '@/components/scatter/ScatterFigures';
+import { ModuleShell } from '@/components/shell/ModuleShell';
+import { useRoutes } from '@/components/shell/useRoutes';
+import { Button } from '@/components/ui/Button';
+
+export function CorrelationScreen(): ReactNode {
+  const { open } = useRoutes();
+  const controls = (
+    <>
+      <ScatterControls />
+      <Button name="open-guess" label="Play Guess r" look="quiet" onPress={() => open('guess')} />
+    </>
+  );
+  return (
+    <ModuleShell module="correlation" controls={controls} runButtons={<ScatterButtons />}>
+      <ScatterFigures />
+      <CorrelationCard />
+    </ModuleShell>
+  );
+}
+
+export function RegressionScreen(): ReactNode {
+  const controls = (
+    <>
+      <HandleFields />
+      <ScatterControls />
+    </>
+  );
+  return (
+    <ModuleShell module="regression" controls={controls} runButtons={<ScatterButtons />}>
+      <ScatterFigures />
+      <RegressionCard />
+    </ModuleShell>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Legend } from '@/components/plot/Legend';
+import { PlotCard } from '@/components/shell/PlotCard';
+import { Measured } from '@/components/ui/Measured';
+import { Txt } from '@/components/ui/Txt';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { ViewTabs } from '@/components/ui/ViewTabs';
+import { coverageStore } from '@/stores/coverage';
+import { useDecimals } from '@/stores/settings';
+import { useLayout } from '@/theme/layout';
+
+import { IntervalStack } from './IntervalStack';
+import { RunningCoverage } from './RunningCoverage';
+import { describeInterval, describeMethod } from './wording';
+
+const VIEWS = [
+  { value: 'intervals', label: 'Last 100 intervals' },
+  { value: 'running', label: 'Running coverage' },
+] as const;
+
+/** The working of the chosen interval, or of a lone new one, and otherwise what the method promises. */
+function Caption(): ReactNode {
+  const { run, level, inspected } = useStore(coverageStore);
+  const decimals = useDecimals();
+  const { plotFont, isCompact } = useLayout();
+  const estimate = run.recent[inspected ?? (run.lastBatch === 1 ? 0 : -1)];
+  const working = estimate && describeInterval(run, estimate, level, decimals);
+  useAnnouncement(inspected === undefined ? undefined : working);
+  return (
+    <View className="justify-center" style={{ minHeight: 3 * plotFont }}>
+      <Txt
+        testID="interval-caption"
+        size={isCompact ? 12 : 14}
+        tone={working ? 'text' : 'muted'}
+        centred
+        tight
+      >
+        {working ??
+          `${describeMethod(run.setup, level, decimals)}${run.total > 0 ? ' Tap a bar for its working.' : ''}`}
+      </Txt>
+    </View>
+  );
+}
+
+export function CoverageCard(): ReactNode {
+  const view = useStore(coverageStore, (state) => state.view);
+  return (
+    <PlotCard
+      sideWidth={88}
+      foot={
+        <ViewTabs
+          name="view"
+          label="View"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => coverageStore.setState({ view: next })}
+        />
+      }
+    >
+      <Measured>
+        {(size) => (view === 'intervals' ? <IntervalStack size={size} /> : <RunningCoverage size={size} />)}
+      </Measured>
+      {view === 'intervals' ? (
+        <Caption />
+      ) : (
+        <Legend
+          lines={2}
+          entries={[
+            { label: 'Captured so far', tone: 'purple', swatch: 'line' },
+            { label: 'Long run, with 95% chance band', tone: 'teal' },
+            { label: 'Nominal (dashed)', tone: 'text', swatch: 'line' },
+          ]}
+        />
+      )}
+    </PlotCard>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+
+import { AnimatedStroke } from '@/components/plot/AnimatedStroke';
+import { useFrame, useYScale } from '@/components/plot/frame';
+import { Stroke } from '@/components/plot/ink';
+import { Dots, Segments } from '@/components/plot/marks';
+import { dotAt, lineBetween, pathOf, px } from '@/components/plot/paths';
+import { phaseOf, useProgress } from '@/components/ui/useProgress';
+import type { Interval } from '@/stats/intervals';
+import { clamp } from '@/utils/numbers';
+
+export interface IntervalRow extends Interval {
+  estimate: number;
+  /** The middle of its row, counted from the top. */
+  y: number;
+}
+
+/** Stroke widths in points, for the height that one row has. */
+function useRowWeights(): { bar: number; dot: number } {
+  const y = useYScale();
+  const pitch = Math.abs(y(1) - y(0)) / useFrame().weight;
+  return { bar: clamp(0.42 * pitch, 1, 4), dot: clamp(0.95 * pitch, 2.4, 9) };
+}
+
+export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: boolean }): ReactNode {
+  const { x, left, right, weight } = useFrame();
+  const y = useYScale();
+  const { bar, dot } = useRowWeights();
+  const tone = isMiss ? 'red' : 'purple';
+  const [low, high] = x.span;
+  const size = px(clamp(0.6 * dot, 2.4, 4) * weight);
+
+  const arrow = (tip: number, row: IntervalRow, direction: number): string =>
+    `M${px(tip - direction * size)} ${px(y(row.y) - size)}l${direction * size} ${size}l${-direction * size} ${size}`;
+  const arrows = pathOf(
+    rows,
+    (row) => (row.lo < low ? arrow(left, row, -1) : '') + (row.hi > high ? arrow(right, row, 1) : ''),
+  );
+  // A miss has a cross at its far end, so that it is not told by colour alone.
+  const cross = (row: IntervalRow): string => {
+    const centre =
+      row.outcome === 'low'
+        ? Math.max(left, x(row.lo)) - 2.4 * size
+        : Math.min(right, x(row.hi)) + 2.4 * size;
+    const middle = y(row.y);
+    return (
+      lineBetween(centre - size, middle - size, centre + size, middle + size) +
+      lineBetween(centre - size, middle + size, centre + size, middle - size)
+    );
+  };
+  return (
+    <>
+      <Segments
+        testID={isMiss ? 'mark-misses' : 'mark-hits'}
+        segments={rows.map((row) => [row.lo, row.y, row.hi, row.y])}
+        tone={tone}
+        width={isMiss ? 1.3 * bar : bar}
+      />
+      <Dots
+        points={rows.flatMap((row) =>
+          row.estimate >= low && row.estimate <= high ? [{ x: row.estimate, y: row.y }] : [],
+        )}
+        tone={tone}
+        diameter={isMiss ? Math.max(4, dot) : dot}
+      />
+      <Stroke testID="mark-off-axis" d={arrows} tone={tone} width={1.2} />
+      {isMiss && <Stroke d={pathOf(rows, cross)} tone="red" width={1.6} />}
+    </>
+  );
+}
+
+/** The estimate drops from the sample above, then its interval grows out of it. */
+export function GrowingInterval({ row, duration }: { row: IntervalRow; duration: number }): ReactNode {
+  const { x, left, right, top } = useFrame();
+  const middle = useYScale()(row.y);
+  const { bar, dot } = useRowWeights();
+  const progress = useProgress(duration);
+  const [from, centre, to] = [row.lo, row.estimate, row.hi].map((value) => clamp(x(value), left, right));
+  const growing = (now: number): string => {
+    'worklet';
+    const share = phaseOf(now, 0.45, 0.9);
+    return lineBetween(centre + (from - centre) * share, middle, centre + (to - centre) * share, middle);
+  };
+  const dropping = (now: number): string => {
+    'worklet';
+    return now < 0.25 ? '' : dotAt(centre, top + (middle - top) * phaseOf(now, 0.25, 0.45));
+  };
+  return (
+    <>
+      <AnimatedStroke
+        testID="mark-story"
+        progress={progress}
+        pathAt={growing}
+        tone="yellow"
+        width={Math.max(2.5, bar)}
+        flat
+      />
+      <AnimatedStroke progress={progress} pathAt={dropping} tone="yellow" width={Math.max(7, dot)} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  exactCoverage,
+  intervalAt,
+  truthOf,
+  type CoverageRun,
+  type CoverageSetup,
+  type Level,
+} from '@/models/coverage';
+import type { Estimate } from '@/stats/intervals';
+import { decimalsToShow, formatFixed, formatPercent, formatPlain, formatSpread } from '@/utils/format';
+
+export function symbolOf({ kind }: CoverageSetup): string {
+  return kind === 'mean' ? 'μ' : 'p';
+}
+
+/** A claim about the method, never about one interval. */
+export function describeMethod(setup: CoverageSetup, level: Level, decimals: number): string {
+  const exact = formatPercent(exactCoverage(setup, level), setup.kind === 'mean' ? 2 : decimals);
+  return `In the long run this ${formatPercent(level, 2)} method captures ${symbolOf(setup)} in ${exact} of samples.`;
+}
+
+/** One interval, worked out step by step. */
+export function describeInterval(
+  run: CoverageRun,
+  estimate: Estimate,
+  level: Level,
+  decimals: number,
+): string {
+  const { setup } = run;
+  const { lo, hi, margin, outcome } = intervalAt(run, estimate, level);
+  const shown = (value: number): string => formatFixed(value, decimalsToShow(margin, decimals));
+  const multiplier = formatFixed(run.multipliers[level], decimals);
+  const working =
+    setup.kind === 'mean'
+      ? `x̄ ± t*·s/√n = ${shown(estimate.value)} ± ${multiplier} × ${formatSpread(estimate.sd, decimals)}/√${setup.n}`
+      : `p̂ ± z*·√(p̂(1−p̂)/n) = ${shown(estimate.value)} ± ${multiplier} × ${formatSpread(estimate.se, decimals)}`;
+  const verdict = outcome === 'hit' ? 'captures' : 'misses';
+  return `${working}\nMargin ${shown(margin)}: ${shown(lo)} to ${shown(hi)} ${verdict} ${formatPlain(truthOf(setup))}`;
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { RunButtons } from '@/components/shell/RunButtons';
+import { Button } from '@/components/ui/Button';
+import { NumberControl } from '@/components/ui/NumberControl';
+import { Txt } from '@/components/ui/Txt';
+import { judgeGuess } from '@/models/guess';
+import { CORRELATION } from '@/models/parameters';
+import { guessStore, nextPuzzle, saveGuesses, setGuess, submitGuess } from '@/stores/guess';
+import { formatCountOf } from '@/utils/format';
+import { linearTrack } from '@/utils/sliderTrack';
+
+import { RevealScale } from './RevealScale';
+
+const TRACK = linearTrack(CORRELATION.min, CORRELATION.max, 10 ** -CORRELATION.decimals);
+
+export function GuessControls(): ReactNode {
+  const { puzzle, guess, isRevealed, unsaved, hasFailedToSave } = useStore(guessStore);
+  return (
+    <>
+      {isRevealed ? (
+        <>
+          <Txt testID="note-comment" variant="strong" size={15} centred>
+            {judgeGuess(puzzle.r, guess)}
+          </Txt>
+          <RevealScale guess={guess} trueR={puzzle.r} />
+        </>
+      ) : (
+        <>
+          <Txt variant="heading">How strong is the correlation?</Txt>
+          <NumberControl
+            name="guess"
+            label="Your guess for r"
+            symbol="r"
+            range={CORRELATION}
+            track={TRACK}
+            value={guess}
+            onSlide={setGuess}
+            onChange={setGuess}
+          />
+          <Txt variant="caption">
+            −1 is a perfect downhill line, 0 is no straight-line trend, and 1 is a perfect uphill line.
+          </Txt>
+        </>
+      )}
+      {hasFailedToSave && (
+        <Button
+          name="retry"
+          label={`Save ${formatCountOf(unsaved.length, 'guess', 'guesses')} again`}
+          look="quiet"
+          onPress={saveGuesses}
+        />
+      )}
+    </>
+  );
+}
+
+export function GuessButtons(): ReactNode {
+  const isRevealed = useStore(guessStore, (state) => state.isRevealed);
+  return (
+    <RunButtons
+      buttons={[
+        // There is one submit for each plot, so it is not spent on a guess that was mistyped.
+        {
+          name: 'submit',
+          label: 'Submit',
+          look: isRevealed ? 'quiet' : 'primary',
+          disabled: isRevealed,
+          onPress: (typingAccepted) => typingAccepted && submitGuess(),
+        },
+        {
+          name: 'next',
+          label: 'Next',
+          look: isRevealed ? 'primary' : 'quiet',
+          disabled: !isRevealed,
+          onPress: nextPuzzle,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { XAxis } from '@/components/plot/axes';
+import { marginsFor } from '@/components/plot/frame';
+import { Plot } from '@/components/plot/Plot';
+import type { Size } from '@/components/ui/Measured';
+import { describeResult } from '@/models/powerView';
+import { normalDensity } from '@/stats/normal';
+import { powerStore } from '@/stores/power';
+import { useDecimals } from '@/stores/settings';
+import { useLayout } from '@/theme/layout';
+import { formatProbability } from '@/utils/format';
+
+import { CurveLabels, TestCurves } from './curveMarks';
+import { TestDots } from './TestDots';
+
+export function Distributions({ size }: { size: Size }): ReactNode {
+  const analysis = useStore(powerStore, (state) => state.analysis);
+  const axis = useStore(powerStore, (state) => state.axis);
+  const shown = useStore(powerStore, (state) => state.shown);
+  const { plotFont } = useLayout();
+  const decimals = useDecimals();
+  const footer = Math.round(0.22 * size.height);
+  // The taller curve always reaches the same height, just under the cut-off's label.
+  const peak = Math.max(
+    ...[analysis.underNull, analysis.underTruth].map((normal) => normalDensity(normal.mean, normal)),
+  );
+  const headroom = Math.min(0.4, (2 * plotFont) / (size.height - footer));
+  return (
+    <Plot
+      name="distributions"
+      summary={`Sampling distributions under H₀ and under the truth. Power ${formatProbability(analysis.power, decimals, false)}. ${describeResult(analysis, decimals)}`}
+      announces
+      size={size}
+      margins={marginsFor(plotFont, 'x')}
+      footer={footer}
+      x={axis}
+      y={[0, peak / (1 - headroom)]}
+    >
+      <XAxis unit={analysis.params.kind === 'mean' ? 'x̄' : 'p̂'} />
+      <TestCurves analysis={analysis} shown={shown} footer={footer} />
+      <CurveLabels analysis={analysis} shown={shown} />
+      <TestDots room={footer} />
+    </Plot>
+  );
+}

@@ -1,0 +1,133 @@
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  KindControl,
+  ProportionControl,
+  SampleSizeControl,
+  sigmaField,
+} from '@/components/shell/parameterControls';
+import { RunButtons } from '@/components/shell/RunButtons';
+import { Note } from '@/components/ui/Note';
+import { NumberControl } from '@/components/ui/NumberControl';
+import { FieldRow } from '@/components/ui/NumberFields';
+import { Segmented } from '@/components/ui/Segmented';
+import { Txt } from '@/components/ui/Txt';
+import { MEAN, PROPORTION } from '@/models/parameters';
+import { ALPHAS, type PowerParams } from '@/models/power';
+import { powerConditions, trueMeanTrack } from '@/models/powerView';
+import { changePower, powerStore, resetTests, runTests, slidePower } from '@/stores/power';
+import { formatFixed } from '@/utils/format';
+
+const ALPHA_OPTIONS = ALPHAS.map((value) => ({ value, label: formatFixed(value, 2) }));
+const ALTERNATIVES = [
+  { value: '<', id: 'less', sign: '<' },
+  { value: '!=', id: 'two-sided', sign: '≠' },
+  { value: '>', id: 'greater', sign: '>' },
+] as const;
+
+/** Each control watches one parameter, so that a drag redraws only its own. */
+function useParam<Key extends keyof PowerParams>(
+  key: Key,
+): {
+  value: PowerParams[Key];
+  onChange(value: PowerParams[Key]): void;
+  onSlide(value: PowerParams[Key]): void;
+} {
+  const value = useStore(powerStore, ({ analysis }) => analysis.params[key]);
+  return useMemo(
+    () => ({
+      value,
+      onChange: (next) => changePower({ [key]: next }),
+      onSlide: (next) => slidePower({ [key]: next }),
+    }),
+    [key, value],
+  );
+}
+
+function MeanParameters(): ReactNode {
+  const mu0 = useParam('mu0');
+  const sigma = useParam('sigma');
+  const muTrue = useParam('muTrue');
+  return (
+    <>
+      <FieldRow
+        title="H₀"
+        fields={[
+          { name: 'null', label: 'Mean under H₀, μ₀', symbol: 'μ₀', range: MEAN, ...mu0 },
+          sigmaField(sigma.value, sigma.onChange),
+        ]}
+      />
+      <NumberControl
+        name="true"
+        label="True mean μ"
+        symbol="μ"
+        range={MEAN}
+        track={trueMeanTrack({ mu0: mu0.value, sigma: sigma.value })}
+        {...muTrue}
+      />
+    </>
+  );
+}
+
+function ProportionParameters(): ReactNode {
+  const p0 = useParam('p0');
+  const pTrue = useParam('pTrue');
+  return (
+    <>
+      <FieldRow
+        title="H₀"
+        fields={[{ name: 'null', label: 'Proportion under H₀, p₀', symbol: 'p₀', range: PROPORTION, ...p0 }]}
+      />
+      <ProportionControl name="true" {...pTrue} />
+    </>
+  );
+}
+
+export function PowerControls(): ReactNode {
+  const kind = useParam('kind');
+  const n = useParam('n');
+  const alt = useParam('alt');
+  const alpha = useParam('alpha');
+  const symbol = kind.value === 'mean' ? 'μ' : 'p';
+  return (
+    <>
+      <KindControl {...kind} />
+      {kind.value === 'mean' ? <MeanParameters /> : <ProportionParameters />}
+      <SampleSizeControl {...n} />
+      <Segmented
+        name="alt"
+        label="Alternative"
+        symbol="H₁"
+        options={ALTERNATIVES.map(({ value, id, sign }) => ({
+          value,
+          id,
+          label: `${symbol} ${sign} ${symbol}₀`,
+        }))}
+        {...alt}
+      />
+      <Segmented name="alpha" label="Significance level α" symbol="α" options={ALPHA_OPTIONS} {...alpha} />
+      {kind.value === 'prop' && (
+        <Txt testID="note-exact" variant="caption">
+          Power uses smooth normal curves, but p̂ moves in steps. The exact rate adds up the binomial.
+        </Txt>
+      )}
+    </>
+  );
+}
+
+export function PowerNotes(): ReactNode {
+  const failed = useStore(powerStore, ({ analysis }) => powerConditions(analysis.params));
+  return failed && <Note name="conditions">{`${failed}: trust the exact rate`}</Note>;
+}
+
+export function PowerButtons(): ReactNode {
+  return (
+    <RunButtons
+      buttons={[
+        { name: 'simulate', label: 'Simulate tests', onPress: runTests },
+        { name: 'reset', label: 'Reset', look: 'quiet', onPress: resetTests },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Panel } from '@/components/ui/Panel';
+import { Txt } from '@/components/ui/Txt';
+import { sampleSd, skewness } from '@/stats/summary';
+import type { SamplingStore } from '@/stores/sampling';
+import { useDecimals } from '@/stores/settings';
+import type { Tone } from '@/theme/palette';
+import { formatFixed, formatSpread } from '@/utils/format';
+
+import { WORDING } from './wording';
+
+function Row({ label, cells, tone }: { label: string; cells: string[]; tone: Tone }): ReactNode {
+  return (
+    <View className="flex-row">
+      <Txt variant="caption" tone={tone} tight style={{ flex: 1.4 }}>
+        {label}
+      </Txt>
+      {cells.map((cell, index) => (
+        <Txt
+          key={index}
+          variant="caption"
+          tone={tone === 'muted' ? tone : 'text'}
+          tight
+          style={{ flex: index === 2 ? 0.75 : 1, textAlign: 'right' }}
+        >
+          {cell}
+        </Txt>
+      ))}
+    </View>
+  );
+}
+
+function SummaryRow({
+  label,
+  tone,
+  mean,
+  sd,
+  skew,
+}: {
+  label: string;
+  tone: Tone;
+  mean: number;
+  sd: number;
+  skew: number;
+}): ReactNode {
+  const decimals = useDecimals();
+  return (
+    <Row
+      label={label}
+      tone={tone}
+      cells={[formatFixed(mean, decimals), formatSpread(sd, decimals), formatFixed(skew, 2)]}
+    />
+  );
+}
+
+function SimulatedRow({ store, label }: { store: SamplingStore; label: string }): ReactNode {
+  const moments = useStore(store, ({ run }) => run.moments);
+  return (
+    <SummaryRow
+      label={label}
+      tone="purpleText"
+      mean={moments.count > 0 ? moments.mean : NaN}
+      sd={sampleSd(moments)}
+      skew={moments.count > 2 ? skewness(moments) : NaN}
+    />
+  );
+}
+
+export function Comparison({ store }: { store: SamplingStore }): ReactNode {
+  const { population, theory } = useStore(store, ({ run }) => run.plan);
+  const { statistic, parameter } = WORDING[population.kind];
+  return (
+    <Panel testID="comparison">
+      <View className="gap-0.5 py-2.5">
+        <Row label="" tone="muted" cells={['Mean', 'SD', 'Skew']} />
+        <SummaryRow
+          label="Population"
+          tone="blueText"
+          mean={population.mean}
+          sd={population.sd}
+          skew={population.skew}
+        />
+        <SummaryRow label={`${statistic} in theory`} tone="tealText" {...theory} />
+        <SimulatedRow store={store} label={`${statistic} simulated`} />
+        <Txt
+          variant="caption"
+          style={{ marginTop: 2 }}
+        >{`At every n, the true mean of ${statistic} is ${parameter}.`}</Txt>
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+
+import { XAxis } from '@/components/plot/axes';
+import { useFrame } from '@/components/plot/frame';
+import { Labels } from '@/components/plot/Labels';
+import { VerticalRule } from '@/components/plot/marks';
+import { Plot } from '@/components/plot/Plot';
+import { PlotHeading } from '@/components/plot/PlotHeading';
+import { DotStrip, OutcomeGrid } from '@/components/plot/sampleMarks';
+import type { SamplingRun } from '@/models/sampling';
+import { estimateMean } from '@/stats/intervals';
+import { sum } from '@/stats/summary';
+import { useDecimals } from '@/stores/settings';
+import { formatFixed, formatSpread } from '@/utils/format';
+import type { Span } from '@/utils/numbers';
+
+import type { PanelBox } from './panelLayout';
+import { ParameterRule } from './ParameterRule';
+
+interface Props {
+  run: SamplingRun;
+  box: PanelBox;
+  axis: Span;
+  /** While the sample is in flight, the animation draws its dots. */
+  isInFlight: boolean;
+}
+
+function SampleMean({ at, mu }: { at: number; mu: number }): ReactNode {
+  const { x, top, font } = useFrame();
+  const side = at < mu ? -1 : 1;
+  return (
+    <>
+      <VerticalRule at={at} tone="yellow" width={2.5} />
+      <Labels
+        labels={[{ text: 'x̄', x: x(at) + side * 0.8 * font, y: top + 0.45 * font, tone: 'yellowText' }]}
+      />
+    </>
+  );
+}
+
+export function SamplePanel({
+  run: { plan, lastSample },
+  box: { size, margins, hasTickLabels },
+  axis,
+  isInFlight,
+}: Props): ReactNode {
+  const decimals = useDecimals();
+  const { population, n } = plan;
+  const { value, sd } = estimateMean(lastSample);
+  const estimate = formatFixed(value, decimals);
+  const figures =
+    population.kind === 'mean'
+      ? `n = ${n} · x̄ = ${estimate} · s = ${formatSpread(sd, decimals)}`
+      : `${sum(lastSample)} of ${n} · p̂ = ${estimate}`;
+  const isDrawn = lastSample.length > 0;
+  const detail = isDrawn ? figures : `n = ${n} · none drawn yet`;
+  const isSettled = isDrawn && !isInFlight;
+  return (
+    <>
+      <PlotHeading title="Latest sample" detail={detail} width={size.width} />
+      <Plot name="sample" summary={`Latest sample: ${detail}`} size={size} margins={margins} x={axis}>
+        {population.kind === 'mean' ? (
+          <>
+            <XAxis bare={!hasTickLabels} unit={population.dataset.unit} />
+            <ParameterRule at={population.mean} />
+            {isSettled && <DotStrip values={lastSample} />}
+            {isSettled && <SampleMean at={value} mu={population.mean} />}
+          </>
+        ) : (
+          !isInFlight && <OutcomeGrid outcomes={lastSample} size={n} />
+        )}
+      </Plot>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useOpenOverlay } from '@/components/shell/ModuleShell';
+import { RunButtons } from '@/components/shell/RunButtons';
+import { FieldRow } from '@/components/ui/NumberFields';
+import { Toggle, ToggleRow } from '@/components/ui/Toggle';
+import { COORDINATE } from '@/models/parameters';
+import { clearPoints, HANDLE_XS, undo } from '@/models/scatter';
+import { changeDrawing, editDrawing, moveHandle, scatterStore } from '@/stores/scatter';
+
+import { PointEditor } from './PointEditor';
+
+export function ScatterControls(): ReactNode {
+  const showLine = useStore(scatterStore, ({ drawing }) => drawing.showLine);
+  const showResiduals = useStore(scatterStore, ({ drawing }) => drawing.showResiduals);
+  const isDeleting = useStore(scatterStore, (state) => state.isDeleting);
+  return (
+    <>
+      <ToggleRow>
+        <Toggle
+          name="line"
+          label="Line"
+          value={showLine}
+          onChange={(next) => changeDrawing({ showLine: next })}
+        />
+        <Toggle
+          name="residuals"
+          label="Residuals"
+          value={showResiduals}
+          onChange={(next) => changeDrawing({ showResiduals: next })}
+        />
+        <Toggle
+          name="delete"
+          label="Delete mode"
+          value={isDeleting}
+          onChange={(next) => scatterStore.setState({ isDeleting: next })}
+        />
+      </ToggleRow>
+      <PointEditor />
+    </>
+  );
+}
+
+/** The typed way to move the two handles of Your line. */
+export function HandleFields(): ReactNode {
+  const handles = useStore(scatterStore, (state) => (state.view === 'yours' ? state.handles : undefined));
+  if (!handles) return null;
+  const fields = HANDLE_XS.map((x, index) => ({
+    name: `handle-${index + 1}`,
+    label: `Height of your line at x = ${x}`,
+    symbol: `ŷ at ${x}`,
+    range: COORDINATE,
+    value: handles[index],
+    onChange: (height: number) => moveHandle(index, height),
+  }));
+  return <FieldRow fields={fields} />;
+}
+
+export function ScatterButtons(): ReactNode {
+  const canUndo = useStore(scatterStore, ({ drawing }) => drawing.past.length > 0);
+  const open = useOpenOverlay();
+  return (
+    <RunButtons
+      buttons={[
+        { name: 'undo', label: 'Undo', look: 'quiet', disabled: !canUndo, onPress: () => editDrawing(undo) },
+        { name: 'clear', label: 'Clear', look: 'quiet', onPress: () => editDrawing(clearPoints) },
+        { name: 'load', label: 'Load', look: 'quiet', onPress: () => open('load') },
+        { name: 'save-plot', label: 'Save', onPress: () => open('save') },
+      ]}
+    />
+  );
+}

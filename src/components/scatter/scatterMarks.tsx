@@ -1,0 +1,156 @@
+import type { ReactNode } from 'react';
+
+import { useFrame, useYScale } from '@/components/plot/frame';
+import { Stroke } from '@/components/plot/ink';
+import { Labels } from '@/components/plot/Labels';
+import { Boxes, Dots, Segments, StraightLine, type Box } from '@/components/plot/marks';
+import { px } from '@/components/plot/paths';
+import { CANVAS, handlePoints, lineOfHandles, pushOnR } from '@/models/scatter';
+import { predict, residual, type Line, type Point } from '@/stats/regression';
+import { formatPlain } from '@/utils/format';
+
+const [LOW, HIGH] = CANVAS;
+/** Far enough from the point to be seen round a fingertip. */
+const FINGER_CLEARANCE = 54;
+
+export function Residuals({ points, line }: { points: readonly Point[]; line: Line }): ReactNode {
+  return (
+    <Segments
+      testID="mark-residuals"
+      segments={points.map(({ x, y }) => [x, y, x, predict(line, x)])}
+      tone="yellow"
+      width={points.length > 60 ? 1 : 2}
+    />
+  );
+}
+
+/** Lines at x̄ and ȳ, with the two quarters that push r up tinted. */
+export function MeanLines({ centre }: { centre: Point }): ReactNode {
+  const { x, top, right, font } = useFrame();
+  const y = useYScale();
+  return (
+    <>
+      <Boxes
+        boxes={[
+          [centre.x, centre.y, HIGH, HIGH],
+          [LOW, LOW, centre.x, centre.y],
+        ]}
+        tone="purple"
+        opacity={0.1}
+      />
+      <Segments
+        testID="mark-means"
+        segments={[
+          [centre.x, LOW, centre.x, HIGH],
+          [LOW, centre.y, HIGH, centre.y],
+        ]}
+        tone="muted"
+        width={1.3}
+        dashed
+      />
+      <Labels
+        labels={[
+          { text: 'x̄', x: x(centre.x), y: top - 0.55 * font, tone: 'muted' },
+          { text: 'ȳ', x: right + 0.65 * font, y: y(centre.y), tone: 'muted' },
+        ]}
+      />
+    </>
+  );
+}
+
+export function PushDots({
+  points,
+  centre,
+  diameter,
+}: {
+  points: readonly Point[];
+  centre: Point;
+  diameter: number;
+}): ReactNode {
+  const pushes = points.map((point) => pushOnR(point, centre));
+  const pushing = (sign: number): Point[] => points.filter((_, index) => pushes[index] === sign);
+  return (
+    <>
+      <Dots points={pushing(0)} tone="muted" diameter={0.8 * diameter} />
+      <Dots points={pushing(-1)} tone="red" hollow diameter={diameter} />
+      <Dots testID="mark-points" points={pushing(1)} tone="purple" diameter={diameter} />
+    </>
+  );
+}
+
+/** The student's line and its squared residuals, each square on the side of its point away from the line. */
+export function OwnLine({
+  points,
+  handles,
+}: {
+  points: readonly Point[];
+  handles: readonly number[];
+}): ReactNode {
+  const line = lineOfHandles(handles);
+  const squares = points.map((point): Box => {
+    const gap = residual(line, point);
+    const reach = line.slope > 0 ? -gap : gap;
+    const fits = point.x + reach >= LOW && point.x + reach <= HIGH;
+    const farX = point.x + (fits ? reach : -reach);
+    // Wound the same way, so that overlapping squares add up instead of cutting holes in each other.
+    return [
+      Math.min(point.x, farX),
+      Math.min(point.y, point.y - gap),
+      Math.max(point.x, farX),
+      Math.max(point.y, point.y - gap),
+    ];
+  });
+  return (
+    <>
+      <Boxes testID="mark-squares" boxes={squares} tone="yellow" opacity={0.2} outlined />
+      <StraightLine testID="mark-your-line" line={line} tone="blue" width={3} />
+    </>
+  );
+}
+
+export function Handles({ handles }: { handles: readonly number[] }): ReactNode {
+  const { x, weight } = useFrame();
+  const y = useYScale();
+  const points = handlePoints(handles);
+  const arrow = (point: Point, direction: number): string =>
+    `M${px(x(point.x) - 4 * weight)} ${px(y(point.y) + direction * 3 * weight)}l${4 * weight} ${direction * 4 * weight}l${4 * weight} ${-direction * 4 * weight}`;
+  return (
+    <>
+      <Dots points={points} tone="blue" diameter={26} />
+      <Stroke d={points.map((point) => arrow(point, 1) + arrow(point, -1)).join('')} tone="page" width={2} />
+    </>
+  );
+}
+
+interface SelectionProps {
+  point: Point;
+  diameter: number;
+  phase?: 'held' | 'dragging';
+}
+
+/** A ring round a point. Under a finger it also says where the point is, or that letting go removes it. */
+export function Selection({ point, diameter, phase }: SelectionProps): ReactNode {
+  const { x, top, weight } = useFrame();
+  const centreY = useYScale()(point.y);
+  const isHeld = phase === 'held';
+  const radius = px((isHeld ? 30 : diameter / 2 + 6) * weight);
+  const ring = `M${px(x(point.x) - radius)} ${px(centreY)}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+  const text = isHeld ? 'Let go to remove' : `(${formatPlain(point.x)}, ${formatPlain(point.y)})`;
+  const place =
+    centreY - top > FINGER_CLEARANCE
+      ? { x: x(point.x), y: centreY - FINGER_CLEARANCE }
+      : point.x < HIGH / 2
+        ? { x: x(point.x) + 0.8 * FINGER_CLEARANCE, y: top, anchor: 'start' as const }
+        : { x: x(point.x) - 0.8 * FINGER_CLEARANCE, y: top, anchor: 'end' as const };
+  return (
+    <>
+      <Stroke
+        testID={isHeld ? 'mark-held' : 'mark-selected'}
+        d={ring}
+        tone={isHeld ? 'red' : 'text'}
+        width={isHeld ? 3 : 2}
+      />
+      {phase && <Labels halo labels={[{ text, ...place, tone: isHeld ? 'redText' : 'text' }]} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+
+import { useLayout } from '@/theme/layout';
+
+const ROOM_ABOVE_FIELD = 24;
+
+/** `topKey` names what leads the column. When it changes, the column scrolls back to show it. */
+export function ControlsScroll({ topKey, children }: { topKey?: string; children: ReactNode }): ReactNode {
+  const { arrangement, controlsHeight, isCompact, scale } = useLayout();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    scroller.current?.flashScrollIndicators();
+  }, [topKey]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!content.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_, y) =>
+        scroller.current?.scrollTo({ y: Math.max(0, y - ROOM_ABOVE_FIELD) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View style={arrangement === 'portrait' ? { height: controlsHeight } : { flex: 1 }}>
+      <ScrollView
+        ref={scroller}
+        testID="controls"
+        keyboardShouldPersistTaps="handled"
+        persistentScrollbar
+        alwaysBounceVertical={false}
+      >
+        <View ref={content} collapsable={false} style={{ gap: isCompact ? 6 : 8 * scale }}>
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

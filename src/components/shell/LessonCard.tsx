@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Panel } from '@/components/ui/Panel';
+import { Segmented } from '@/components/ui/Segmented';
+import { Touchable } from '@/components/ui/Touchable';
+import { Txt } from '@/components/ui/Txt';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { LESSONS } from '@/config/lessons';
+import type { ModuleId } from '@/config/modules';
+import { closeLesson, lessonStore, openLesson, showAnswer } from '@/stores/lessons';
+
+function Answer({ children }: { children: string }): ReactNode {
+  useAnnouncement(children, { onMount: true });
+  return (
+    <Txt testID="lesson-answer" size={13} tone="accentText" style={{ marginTop: 6, marginBottom: 12 }}>
+      {children}
+    </Txt>
+  );
+}
+
+/** The open lesson or, until one is chosen or dismissed, an offer of the module's first. */
+export function LessonCard({ module }: { module: ModuleId }): ReactNode {
+  const state = useStore(lessonStore, (lessons) => lessons[module]);
+  if (state === 'closed') return null;
+  const { title, question, steps, answer, setups } = LESSONS[module][state?.index ?? 0];
+  const heading = (
+    <Txt variant="strong" size={state ? 14.5 : 13.5} style={{ flex: 1 }}>
+      {title}
+    </Txt>
+  );
+
+  return (
+    <Panel featured testID={state ? 'note-lesson' : 'note-offer'}>
+      <View className="-mr-3 flex-row items-center">
+        {state ? (
+          heading
+        ) : (
+          <Touchable
+            testID="action-offer"
+            label={`Try the lesson: ${title}`}
+            onPress={() => openLesson(module, 0)}
+            className="flex-1 flex-row items-center gap-2"
+          >
+            <Icon name="play-circle" tone="accentText" size={20} />
+            {heading}
+          </Touchable>
+        )}
+        <IconButton
+          name="dismiss"
+          label="Dismiss the lesson"
+          icon="close"
+          onPress={() => closeLesson(module)}
+        />
+      </View>
+      {state && (
+        <>
+          <View className="-mt-1 gap-1">
+            <Txt size={13}>{question}</Txt>
+            <Txt variant="caption">{steps}</Txt>
+            {setups.length > 1 && (
+              <Segmented
+                name="set"
+                label="Data set"
+                options={setups.map((_, index) => ({
+                  value: index,
+                  id: String(index + 1),
+                  label: `Set ${index + 1}`,
+                }))}
+                value={state.setupIndex}
+                onChange={(setupIndex) => openLesson(module, state.index, setupIndex)}
+              />
+            )}
+          </View>
+          {state.isAnswerShown ? (
+            <Answer>{answer}</Answer>
+          ) : (
+            <Touchable
+              testID="action-answer"
+              label="Show the answer"
+              onPress={() => showAnswer(module, state)}
+              className="justify-center"
+            >
+              <Txt variant="strong" size={13} tone="accentText">
+                Show the answer
+              </Txt>
+            </Touchable>
+          )}
+        </>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,77 @@
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/ui/Button';
+import { isScatterModule, MODULES, type ModuleId } from '@/config/modules';
+import { lessonStore } from '@/stores/lessons';
+import { saveSetup } from '@/stores/saved';
+import { useLayout } from '@/theme/layout';
+import { showNotice } from '@/utils/notices';
+
+import { LessonCard } from './LessonCard';
+import { NameDialog } from './NameDialog';
+import { SetupSheet } from './SetupSheet';
+import { SimulationFrame, type FrameParts } from './SimulationFrame';
+
+type OverlayName = 'save' | 'presets' | 'load';
+
+const OpenOverlayContext = createContext<(overlay: OverlayName) => void>(() => undefined);
+
+export function useOpenOverlay(): (overlay: OverlayName) => void {
+  return useContext(OpenOverlayContext);
+}
+
+/** A simulation's frame, with the presets, lessons and saving that every module has. */
+export function ModuleShell({ module, controls, ...parts }: FrameParts & { module: ModuleId }): ReactNode {
+  const [overlay, setOverlay] = useState<OverlayName>();
+  const lesson = useStore(lessonStore, (lessons) => lessons[module]);
+  // Where the controls scroll, an open lesson leads them so that it is seen.
+  const isLessonFirst = useLayout().arrangement !== 'landscape' && lesson !== 'closed';
+  const noun = isScatterModule(module) ? 'plot' : 'set-up';
+  const close = (): void => setOverlay(undefined);
+
+  return (
+    <OpenOverlayContext value={setOverlay}>
+      <SimulationFrame
+        {...parts}
+        title={MODULES[module].title}
+        headerActions={
+          <>
+            <IconButton
+              name="presets"
+              label="Presets"
+              icon="school-outline"
+              onPress={() => setOverlay('presets')}
+            />
+            <IconButton
+              name="save"
+              label={`Save this ${noun}`}
+              icon="bookmark-outline"
+              onPress={() => setOverlay('save')}
+            />
+          </>
+        }
+        controlsKey={typeof lesson === 'object' ? `lesson-${lesson.index}` : undefined}
+        controls={
+          <>
+            {isLessonFirst && <LessonCard module={module} />}
+            {controls}
+            {!isLessonFirst && <LessonCard module={module} />}
+          </>
+        }
+      />
+      {overlay === 'save' && (
+        <NameDialog
+          title={`Save this ${noun}`}
+          onClose={close}
+          onSubmit={(name, overwrite) =>
+            saveSetup(module, name, overwrite).then(() => showNotice(`Saved “${name}”`))
+          }
+        />
+      )}
+      {(overlay === 'presets' || overlay === 'load') && (
+        <SetupSheet module={module} withLessons={overlay === 'presets'} onClose={close} />
+      )}
+    </OpenOverlayContext>
+  );
+}

@@ -1,0 +1,77 @@
+import { createStore } from 'zustand/vanilla';
+
+import {
+  addPoint,
+  checkpoint,
+  distance,
+  EMPTY_DRAWING,
+  loadSetup,
+  MOST_POINTS,
+  movePoint,
+  type Drawing,
+  type ScatterSetup,
+} from '@/models/scatter';
+import { leastSquares, type Fit, type Point } from '@/stats/regression';
+import { showNotice } from '@/utils/notices';
+
+export type RegressionView = 'fit' | 'residuals' | 'yours';
+
+interface ScatterState {
+  drawing: Drawing;
+  fit: Fit;
+  isDeleting: boolean;
+  view: RegressionView;
+  /** The heights of the two handles on the student's own line. */
+  handles: readonly number[];
+  /** The point under a finger that is holding or dragging it. */
+  active?: { index: number; phase: 'held' | 'dragging' };
+}
+
+export const scatterStore = createStore<ScatterState>(() => ({
+  drawing: EMPTY_DRAWING,
+  fit: leastSquares([]),
+  isDeleting: false,
+  view: 'fit',
+  handles: [50, 50],
+}));
+const { getState, setState } = scatterStore;
+
+export function editDrawing(edit: (drawing: Drawing) => Drawing): void {
+  const before = getState();
+  const drawing = edit(before.drawing);
+  if (drawing === before.drawing) return;
+  setState({
+    drawing,
+    fit: drawing.points === before.drawing.points ? before.fit : leastSquares(drawing.points),
+  });
+}
+
+export function changeDrawing(
+  change: Partial<Pick<Drawing, 'selected' | 'showLine' | 'showResiduals'>>,
+): void {
+  editDrawing((drawing) => ({ ...drawing, ...change }));
+}
+
+export function placePoint(point: Point): void {
+  if (getState().drawing.points.length >= MOST_POINTS)
+    showNotice(`A plot holds ${MOST_POINTS} points at most. Remove one to add another.`);
+  editDrawing((drawing) => addPoint(drawing, point));
+}
+
+/** A typed move, which is one undoable edit. */
+export function relocatePoint(index: number, change: Partial<Point>): void {
+  editDrawing((drawing) => {
+    const from = drawing.points[index];
+    const to = { ...from, ...change };
+    return from && distance(from, to) > 0 ? movePoint(checkpoint(drawing), index, to) : drawing;
+  });
+}
+
+export function moveHandle(index: number, height: number): void {
+  setState(({ handles }) => ({ handles: handles.map((each, i) => (i === index ? height : each)) }));
+}
+
+export function loadScatter(setup: ScatterSetup): void {
+  editDrawing((drawing) => loadSetup(drawing, setup));
+  setState({ isDeleting: false, view: 'fit' });
+}

@@ -1,0 +1,74 @@
+import { checkpoint, distance, handlePoints, movePoint, removePoint } from '@/models/scatter';
+import {
+  beginTouch,
+  draggedTo,
+  endTouch,
+  HOLD_MS,
+  holdTouch,
+  moveTouch,
+  type CanvasTouch,
+} from '@/models/scatterTouch';
+import type { Point } from '@/stats/regression';
+
+import { changeDrawing, editDrawing, moveHandle, placePoint, scatterStore } from './scatter';
+
+// Android's edge swipe cancels the touch first and reports Back when the finger lifts.
+const BACK_GUARD_MS = 1500;
+
+let touch: CanvasTouch | undefined;
+let hasMovedPoint = false;
+let holdTimer: ReturnType<typeof setTimeout> | undefined;
+let cancelledAt = -Infinity;
+
+function finish(): void {
+  clearTimeout(holdTimer);
+  touch = undefined;
+  scatterStore.setState({ active: undefined });
+}
+
+export function pressCanvas(at: Point, unitsPerPt: number, hasHandles: boolean): void {
+  const { drawing, handles } = scatterStore.getState();
+  clearTimeout(holdTimer);
+  touch = beginTouch(at, unitsPerPt, drawing.points, hasHandles ? handlePoints(handles) : []);
+  hasMovedPoint = false;
+  holdTimer = setTimeout(() => {
+    touch = touch && holdTouch(touch);
+    if (touch?.phase === 'held' && touch.grabbed)
+      scatterStore.setState({ active: { index: touch.grabbed.index, phase: 'held' } });
+  }, HOLD_MS);
+}
+
+export function dragOnCanvas(finger: Point): void {
+  touch = touch && moveTouch(touch, finger);
+  if (touch?.phase !== 'dragging' || !touch.grabbed) return;
+  const { kind, index, from } = touch.grabbed;
+  const to = draggedTo(from, touch.start, finger);
+  if (kind === 'handle') return moveHandle(index, to.y);
+
+  if (scatterStore.getState().active?.phase !== 'dragging')
+    scatterStore.setState({ active: { index, phase: 'dragging' } });
+  if (!hasMovedPoint && distance(from, to) > 0) {
+    hasMovedPoint = true;
+    editDrawing(checkpoint);
+  }
+  editDrawing((drawing) => movePoint(drawing, index, to));
+}
+
+export function releaseCanvas(): void {
+  const { drawing, isDeleting } = scatterStore.getState();
+  const outcome = touch && endTouch(touch, drawing.points, isDeleting);
+  finish();
+  if (outcome?.action === 'add') placePoint(outcome.at);
+  if (outcome?.action === 'select') changeDrawing({ selected: outcome.index });
+  if (outcome?.action === 'remove') editDrawing((current) => removePoint(current, outcome.index));
+}
+
+export function cancelCanvasTouch(): void {
+  if (touch?.grabbed) cancelledAt = Date.now();
+  finish();
+}
+
+/** Whether a Back event now is really a drag that began near the screen's edge. */
+export function isDragInProgress(): boolean {
+  return touch?.grabbed !== undefined || Date.now() - cancelledAt < BACK_GUARD_MS;
+}
