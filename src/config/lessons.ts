@@ -102,7 +102,7 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       id: 'zero-with-pattern',
       title: 'Does r = 0 mean no pattern?',
       question: 'These points follow a perfect curve, yet r is 0. What will r be for the right half alone?',
-      steps: 'Turn on Delete mode and tap the four points on the left.',
+      steps: 'Switch on Delete and tap the four points on the left.',
       answer:
         'It jumps to 0.96, because r only measures straight-line trend and the two halves had cancelled out.',
       setups: [cloud(VALLEY)],

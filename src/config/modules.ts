@@ -31,7 +31,7 @@ interface ModuleInfo {
 export const MODULES: Record<ModuleId, ModuleInfo> = {
   cltMean: {
     title: 'CLT for means',
-    blurb: 'Watch sample means pile up',
+    blurb: 'Watch sample means pile\u00a0up',
     path: 'means',
     icon: 'stats-chart',
     hue: 'purple',
@@ -45,7 +45,7 @@ export const MODULES: Record<ModuleId, ModuleInfo> = {
   },
   correlation: {
     title: 'Correlation',
-    blurb: 'Place points and watch r',
+    blurb: 'Place points and watch\u00a0r',
     path: 'correlation',
     icon: 'apps',
     hue: 'teal',

@@ -23,6 +23,8 @@ interface ScatterState {
   view: RegressionView;
   /** The heights of the two handles on the student's own line. */
   handles: readonly number[];
+  /** Your line has its own switch for the best fit, which would otherwise give the answer away. */
+  revealsBest: boolean;
   /** The point under a finger that is holding or dragging it. */
   active?: { index: number; phase: 'held' | 'dragging' };
 }
@@ -33,6 +35,7 @@ export const scatterStore = createStore<ScatterState>(() => ({
   isDeleting: false,
   view: 'fit',
   handles: [50, 50],
+  revealsBest: false,
 }));
 const { getState, setState } = scatterStore;
 

@@ -27,7 +27,7 @@ export function RegressionScreen(): ReactNode {
   const controls = (
     <>
       <HandleFields />
-      <ScatterControls />
+      <ScatterControls hasViews />
     </>
   );
   return (

@@ -34,7 +34,7 @@ const areaUnder = (centre: number, sd: number, span: Span): Point[] => [
 ];
 
 const NOISE = normalSample(seededRandom(11), 24);
-const TREND = { slope: 0.7, intercept: 0.15 };
+const TREND = { slope: 0.62, intercept: 0.19 };
 const cloud = (count: number, spread: number): Point[] =>
   NOISE.slice(0, count).map((z, i) => {
     const x = (i + 0.5) / count;
@@ -68,16 +68,16 @@ const ART: Record<ModuleId, ReactNode> = {
       tone="blue"
     />
   ),
-  correlation: <Dots points={cloud(20, 0.24)} tone="teal" diameter={7} />,
+  correlation: <Dots points={cloud(24, 0.19)} tone="teal" diameter={8} />,
   regression: (
     <>
       <Segments
-        segments={cloud(7, 0.34).map(({ x, y }) => [x, y, x, TREND.intercept + TREND.slope * x])}
+        segments={cloud(7, 0.26).map(({ x, y }) => [x, y, x, TREND.intercept + TREND.slope * x])}
         tone="yellow"
         width={2}
       />
       <StraightLine line={TREND} tone="teal" width={2.5} />
-      <Dots points={cloud(7, 0.34)} tone="purple" diameter={8} />
+      <Dots points={cloud(7, 0.26)} tone="purple" diameter={8} />
     </>
   ),
   coverage: (

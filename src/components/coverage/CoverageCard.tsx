@@ -30,7 +30,7 @@ function Caption(): ReactNode {
   const working = estimate && describeInterval(run, estimate, level, decimals);
   useAnnouncement(inspected === undefined ? undefined : working);
   return (
-    <View className="justify-center" style={{ minHeight: 3 * plotFont }}>
+    <View className="justify-center" style={{ minHeight: (isCompact ? 3.1 : 3.5) * plotFont }}>
       <Txt
         testID="interval-caption"
         size={isCompact ? 12 : 14}

@@ -19,7 +19,7 @@ export interface IntervalRow extends Interval {
 function useRowWeights(): { bar: number; dot: number } {
   const y = useYScale();
   const pitch = Math.abs(y(1) - y(0)) / useFrame().weight;
-  return { bar: clamp(0.42 * pitch, 1, 4), dot: clamp(0.95 * pitch, 2.4, 9) };
+  return { bar: clamp(0.45 * pitch, 1, 3.5), dot: clamp(0.95 * pitch, 2.4, 9) };
 }
 
 export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: boolean }): ReactNode {
@@ -28,7 +28,7 @@ export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: bo
   const { bar, dot } = useRowWeights();
   const tone = isMiss ? 'red' : 'purple';
   const [low, high] = x.span;
-  const size = px(clamp(0.6 * dot, 2.4, 4) * weight);
+  const size = px(clamp(0.7 * dot, 2.2, 5.5) * weight);
 
   const arrow = (tip: number, row: IntervalRow, direction: number): string =>
     `M${px(tip - direction * size)} ${px(y(row.y) - size)}l${direction * size} ${size}l${-direction * size} ${size}`;
@@ -38,10 +38,8 @@ export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: bo
   );
   // A miss has a cross at its far end, so that it is not told by colour alone.
   const cross = (row: IntervalRow): string => {
-    const centre =
-      row.outcome === 'low'
-        ? Math.max(left, x(row.lo)) - 2.4 * size
-        : Math.min(right, x(row.hi)) + 2.4 * size;
+    const gap = row.margin > 0 ? 2.4 * size : 0;
+    const centre = row.outcome === 'low' ? Math.max(left, x(row.lo)) - gap : Math.min(right, x(row.hi)) + gap;
     const middle = y(row.y);
     return (
       lineBetween(centre - size, middle - size, centre + size, middle + size) +
@@ -61,7 +59,7 @@ export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: bo
           row.estimate >= low && row.estimate <= high ? [{ x: row.estimate, y: row.y }] : [],
         )}
         tone={tone}
-        diameter={isMiss ? Math.max(4, dot) : dot}
+        diameter={isMiss ? Math.max(3, dot) : dot}
       />
       <Stroke testID="mark-off-axis" d={arrows} tone={tone} width={1.2} />
       {isMiss && <Stroke d={pathOf(rows, cross)} tone="red" width={1.6} />}

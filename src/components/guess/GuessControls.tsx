@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RunButtons } from '@/components/shell/RunButtons';
@@ -11,9 +12,27 @@ import { guessStore, nextPuzzle, saveGuesses, setGuess, submitGuess } from '@/st
 import { formatCountOf } from '@/utils/format';
 import { linearTrack } from '@/utils/sliderTrack';
 
+import { HeaderRow, RecordRow } from './guessTable';
 import { RevealScale } from './RevealScale';
 
+const RECENT = 3;
 const TRACK = linearTrack(CORRELATION.min, CORRELATION.max, 10 ** -CORRELATION.decimals);
+
+function RecentGuesses(): ReactNode {
+  const history = useStore(guessStore, (state) => state.history);
+  if (history.length === 0) return null;
+  return (
+    <View>
+      <HeaderRow title="Latest" />
+      {history
+        .slice(-RECENT)
+        .reverse()
+        .map((record) => (
+          <RecordRow key={record.id} record={record} />
+        ))}
+    </View>
+  );
+}
 
 export function GuessControls(): ReactNode {
   const { puzzle, guess, isRevealed, unsaved, hasFailedToSave } = useStore(guessStore);
@@ -52,6 +71,7 @@ export function GuessControls(): ReactNode {
           onPress={saveGuesses}
         />
       )}
+      <RecentGuesses />
     </>
   );
 }

@@ -8,13 +8,14 @@ import { SquarePlot } from '@/components/plot/SquarePlot';
 import { Figures } from '@/components/shell/Figures';
 import { PlotCard } from '@/components/shell/PlotCard';
 import { Measured, type Size } from '@/components/ui/Measured';
-import { Txt } from '@/components/ui/Txt';
-import { averageError, shownError } from '@/models/guess';
+
+import { averageError } from '@/models/guess';
 import type { GuessRecord } from '@/services/records';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
-import { formatCount, formatCountOf, formatDate, formatFixed } from '@/utils/format';
+import { formatCount, formatCountOf, formatFixed } from '@/utils/format';
 
+import { HeaderRow, RecordRow, useRowHeight } from './guessTable';
 import { R_TICKS } from './RevealScale';
 
 const RECENT = 10;
@@ -41,35 +42,11 @@ function HistoryPlot({ records, size }: { records: GuessRecord[]; size: Size }):
   );
 }
 
-function Row({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactNode {
-  const height = 3 * useLayout().plotFont;
-  return (
-    <View
-      testID={isHeader ? undefined : 'guess-record'}
-      className="flex-row items-center border-b border-surface"
-      style={{ height }}
-    >
-      {cells.map((cell, index) => (
-        <Txt
-          key={index}
-          size={12.5}
-          tone={isHeader || index === 0 ? 'muted' : 'text'}
-          tight
-          numberOfLines={1}
-          style={index === 0 ? { flex: 1.7 } : { flex: 1, textAlign: 'right' }}
-        >
-          {cell}
-        </Txt>
-      ))}
-    </View>
-  );
-}
-
 export function GuessHistory({ records }: { records: GuessRecord[] }): ReactNode {
   const decimals = useDecimals();
-  const { arrangement, gutter, controlsWidth, plotFont } = useLayout();
+  const { arrangement, gutter, controlsWidth } = useLayout();
   const isPortrait = arrangement === 'portrait';
-  const rowHeight = 3 * plotFont;
+  const rowHeight = useRowHeight();
   const averageOf = (some: GuessRecord[]): string => formatFixed(averageError(some, decimals), decimals);
   return (
     <View
@@ -104,22 +81,13 @@ export function GuessHistory({ records }: { records: GuessRecord[] }): ReactNode
           isPortrait ? { flex: 1 } : { width: controlsWidth, paddingTop: arrangement === 'short' ? 40 : 0 }
         }
       >
-        <Row isHeader cells={['Date', 'Guess', 'True r', 'Error']} />
+        <HeaderRow title="Date" />
         <FlatList
           tabIndex={0}
           data={[...records].reverse()}
           windowSize={5}
           getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
-          renderItem={({ item: { at, guess, trueR } }) => (
-            <Row
-              cells={[
-                formatDate(at),
-                formatFixed(guess, 2),
-                formatFixed(trueR, decimals),
-                formatFixed(shownError(trueR, guess, decimals), decimals),
-              ]}
-            />
-          )}
+          renderItem={({ item }) => <RecordRow record={item} />}
         />
       </View>
     </View>

@@ -19,7 +19,7 @@ export interface Label {
 const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 };
 
 /** Keeps each label inside the plot, and moves it off any that comes before it in the list. */
-function placeLabels(labels: Label[], { width, height, font }: Frame): Label[] {
+function placeLabels(labels: Label[], { width, height, bottom, font }: Frame): Label[] {
   const row = 1.25 * font;
   const taken: { left: number; right: number; y: number }[] = [];
   return labels.map((label) => {
@@ -31,8 +31,10 @@ function placeLabels(labels: Label[], { width, height, font }: Frame): Label[] {
         (other) =>
           Math.abs(other.y - y) > row - 0.5 || other.right + 4 < left || other.left - 4 > left + length,
       );
+    // A label above the axis never drops onto the tick labels.
+    const floor = label.y < bottom ? bottom : height;
     const candidates = [0, 1, -1, 2, -2, 3].map((rows) =>
-      clamp(label.y + rows * row, row / 2, height - row / 2),
+      clamp(label.y + rows * row, row / 2, floor - row / 2),
     );
     const y = candidates.find(isFree) ?? candidates[0];
     taken.push({ left, right: left + length, y });

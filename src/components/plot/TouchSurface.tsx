@@ -45,6 +45,12 @@ export function TouchSurface({ onDown, onMove, onUp, onCancel }: TouchHandlers):
       onMove?.({ x: x.invert(touch.pageX - origin.left), y: y.invert(touch.pageY - origin.top) });
   };
 
+  const release = (event: GestureResponderEvent): void => {
+    // A browser would take a quick drag for a fling, and spend the next tap on stopping it.
+    event.preventDefault();
+    onUp?.();
+  };
+
   return (
     <View
       testID="touch-surface"
@@ -53,7 +59,7 @@ export function TouchSurface({ onDown, onMove, onUp, onCancel }: TouchHandlers):
       onResponderTerminationRequest={never}
       onResponderGrant={grant}
       onResponderMove={move}
-      onResponderRelease={() => onUp?.()}
+      onResponderRelease={release}
       onResponderTerminate={() => onCancel?.()}
     />
   );

@@ -93,7 +93,7 @@ export function YAxis({ ticks, format = formatPlain }: AxisProps): ReactNode {
       <Stroke tone="surface" d={pathOf(values, (tick) => lineBetween(left, y(tick), right, y(tick)))} />
       <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={font}>
         {values
-          .filter((_, index) => index % stride === 0)
+          .filter((tick, index) => index % stride === 0 && y(tick) >= 0.55 * font)
           .map((tick, index) => (
             <Text
               key={index}

@@ -54,9 +54,10 @@ export function dotGrid(
   while (cellFor(rows + 1) > cellFor(rows)) rows++;
   const cell = cellFor(rows);
   const columns = Math.ceil(count / rows);
+  const across = Math.min(width / columns, 1.7 * cell);
   const firstY = box.top + (height - (rows - 1) * cell) / 2;
   const positions = Array.from({ length: count }, (_, i) => ({
-    x: box.left + ((i % columns) + 0.5) * cell,
+    x: box.left + ((i % columns) + 0.5) * across,
     y: firstY + Math.floor(i / columns) * cell,
   }));
   return { diameter: 0.8 * cell, positions };

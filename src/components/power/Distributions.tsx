@@ -38,7 +38,7 @@ export function Distributions({ size }: { size: Size }): ReactNode {
       x={axis}
       y={[0, peak / (1 - headroom)]}
     >
-      <XAxis unit={analysis.params.kind === 'mean' ? 'x̄' : 'p̂'} />
+      <XAxis />
       <TestCurves analysis={analysis} shown={shown} footer={footer} />
       <CurveLabels analysis={analysis} shown={shown} />
       <TestDots room={footer} />

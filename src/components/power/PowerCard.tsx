@@ -49,9 +49,14 @@ function CurrentView({ size: { width, height } }: { size: Size }): ReactNode {
   const size = { width, height: height - headingHeight(plotFont) };
   const statistic =
     kind === 'mean' ? (isCompact ? 'x̄' : 'the sample mean') : isCompact ? 'p̂' : 'the sample proportion';
+  const titles = {
+    distributions: `Where ${statistic} can land`,
+    'by-value': `Power by true ${kind === 'mean' ? 'μ' : 'p'}`,
+    'by-n': 'Power by n',
+  };
   return (
     <>
-      <Heading title={view === 'distributions' ? `Where ${statistic} can land` : 'Power'} width={width} />
+      <Heading title={titles[view]} width={width} />
       {view === 'distributions' ? (
         <Distributions size={size} />
       ) : (
@@ -78,7 +83,7 @@ function Tally(): ReactNode {
   );
   const size = useLayout().isCompact ? 11.5 : 13;
   return (
-    <Txt testID="test-tally" variant="caption" size={size} centred tight>
+    <Txt testID="test-tally" variant="caption" size={size} centred tight style={{ marginTop: 4 }}>
       {`Rejected ${formatCount(rejected)} of `}
       <Txt testID="stat-count" variant="caption" size={size} tight>
         {formatCount(total)}

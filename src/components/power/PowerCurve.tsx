@@ -23,9 +23,20 @@ const N_TICKS = [2, 5, 10, 20, 50, 100, 200, 500].map(Math.log);
 const POWER_TICKS = [0, 0.2, 0.4, 0.6, 0.8, 1];
 const formatN = (logarithm: number): string => formatCount(Math.exp(logarithm));
 
-function CurrentPoint({ point, text }: { point: Point; text: string }): ReactNode {
+function CurrentPoint({
+  point,
+  text,
+  isRising,
+}: {
+  point: Point;
+  text: string;
+  isRising: boolean;
+}): ReactNode {
   const { x, font } = useFrame();
   const y = useYScale();
+  // The label goes in the empty corner: under the curve where that is high, and over it where it is low.
+  const isBelow = point.y > 0.4;
+  const side = isBelow === isRising ? 1 : -1;
   return (
     <>
       <Segments segments={[[point.x, 0, point.x, point.y]]} tone="yellow" width={1.3} dashed />
@@ -33,7 +44,13 @@ function CurrentPoint({ point, text }: { point: Point; text: string }): ReactNod
       <Labels
         halo
         labels={[
-          { text, x: x(point.x), y: y(point.y) + (point.y > 0.85 ? 1.6 : -1.4) * font, tone: 'yellowText' },
+          {
+            text,
+            x: x(point.x) + side * 0.8 * font,
+            y: y(point.y) + (isBelow ? 1.1 : -1.1) * font,
+            anchor: side > 0 ? 'start' : 'end',
+            tone: 'yellowText',
+          },
         ]}
       />
     </>
@@ -73,7 +90,7 @@ export function PowerCurve({ size, by }: { size: Size; by: 'value' | 'n' }): Rea
       x={axis}
     >
       <YAxis ticks={POWER_TICKS} />
-      {isByN ? <XAxis ticks={N_TICKS} format={formatN} unit="n" /> : <XAxis unit={`true ${symbol}`} />}
+      {isByN ? <XAxis ticks={N_TICKS} format={formatN} /> : <XAxis />}
       <HorizontalRule at={TARGET_POWER} tone="teal" width={1.4} dashed />
       <HorizontalRule at={params.alpha} tone="red" width={1.4} dashed />
       <Curve points={points} tone="purple" width={3} />
@@ -85,7 +102,15 @@ export function PowerCurve({ size, by }: { size: Size; by: 'value' | 'n' }): Rea
           diameter={12}
         />
       )}
-      <CurrentPoint point={{ x: isByN ? Math.log(params.n) : truth, y: power }} text={current} />
+      <CurrentPoint
+        point={{ x: isByN ? Math.log(params.n) : truth, y: power }}
+        text={current}
+        isRising={
+          isByN
+            ? powerAt(truth, params.n + 1) >= power
+            : params.alt === '>' || (params.alt === '!=' && truth >= underNull.mean)
+        }
+      />
     </Plot>
   );
 }

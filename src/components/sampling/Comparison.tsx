@@ -71,7 +71,7 @@ function SimulatedRow({ store, label }: { store: SamplingStore; label: string })
 
 export function Comparison({ store }: { store: SamplingStore }): ReactNode {
   const { population, theory } = useStore(store, ({ run }) => run.plan);
-  const { statistic, parameter } = WORDING[population.kind];
+  const { statistic } = WORDING[population.kind];
   return (
     <Panel testID="comparison">
       <View className="gap-0.5 py-2.5">
@@ -85,10 +85,11 @@ export function Comparison({ store }: { store: SamplingStore }): ReactNode {
         />
         <SummaryRow label={`${statistic} in theory`} tone="tealText" {...theory} />
         <SimulatedRow store={store} label={`${statistic} simulated`} />
-        <Txt
-          variant="caption"
-          style={{ marginTop: 2 }}
-        >{`At every n, the true mean of ${statistic} is ${parameter}.`}</Txt>
+        {population.kind === 'mean' && (
+          <Txt variant="caption" style={{ marginTop: 2 }}>
+            At every n, the true mean of x̄ is μ.
+          </Txt>
+        )}
       </View>
     </Panel>
   );

@@ -69,10 +69,13 @@ export function DistributionPanel({
         hint={moments.count === 0 ? `Tap Draw 1 to take a sample of ${n}` : undefined}
       >
         <YAxis format={formatHeight} />
-        <XAxis unit={population.kind === 'mean' ? population.dataset.unit : 'p̂'} />
+        <XAxis unit={population.kind === 'mean' ? population.dataset.unit : undefined} />
         <Bars testID="mark-bars" bins={bins} heights={heights} tone="purple" />
         {outline && <BarOutline testID="mark-last-run" {...outline} tone="muted" width={1.4} />}
-        <ParameterRule at={theory.mean} symbol={parameter} />
+        <ParameterRule
+          at={theory.mean}
+          symbol={isZoomed || population.kind === 'prop' ? parameter : undefined}
+        />
         {overlay && (
           <Curve
             testID="mark-normal"

@@ -10,9 +10,12 @@ export function ParameterRule({ at, symbol }: { at: number; symbol?: string }): 
   const { x, top, font } = useFrame();
   return (
     <>
-      <VerticalRule at={at} tone="text" width={1.3} dashed />
+      <VerticalRule testID="mark-parameter" at={at} tone="text" width={1.3} dashed />
       {symbol && (
-        <Labels labels={[{ text: symbol, x: x(at) + 0.5 * font, y: top + 0.4 * font, anchor: 'start' }]} />
+        <Labels
+          halo
+          labels={[{ text: symbol, x: x(at) + 0.5 * font, y: top + 0.4 * font, anchor: 'start' }]}
+        />
       )}
     </>
   );

@@ -32,6 +32,7 @@ function SampleMean({ at, mu }: { at: number; mu: number }): ReactNode {
     <>
       <VerticalRule at={at} tone="yellow" width={2.5} />
       <Labels
+        halo
         labels={[{ text: 'x̄', x: x(at) + side * 0.8 * font, y: top + 0.45 * font, tone: 'yellowText' }]}
       />
     </>

@@ -5,7 +5,7 @@ import { Dots, StraightLine } from '@/components/plot/marks';
 import { pointDiameter, SquarePlot } from '@/components/plot/SquarePlot';
 import { CanvasGrid } from '@/components/shell/CanvasGrid';
 import type { Size } from '@/components/ui/Measured';
-import { CANVAS, describeFit, fitWithout } from '@/models/scatter';
+import { CANVAS, describeFit, fitWithout, lineOfHandles } from '@/models/scatter';
 import { scatterStore } from '@/stores/scatter';
 import { useDecimals } from '@/stores/settings';
 import { formatCountOf, formatEquation, formatFixed } from '@/utils/format';
@@ -16,7 +16,7 @@ import { useCanvasTouch } from './useCanvasTouch';
 export type CanvasMode = 'correlation' | 'fit' | 'yours';
 
 export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }): ReactNode {
-  const { drawing, fit, handles, active, isDeleting } = useStore(scatterStore);
+  const { drawing, fit, handles, active, isDeleting, revealsBest } = useStore(scatterStore);
   const { points, selected, showLine, showResiduals } = drawing;
   const decimals = useDecimals();
   const touch = useCanvasTouch(mode === 'yours');
@@ -25,6 +25,7 @@ export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }):
   const ringed = points[active?.index ?? selected ?? -1];
   const lineWithout =
     mode === 'fit' && showLine && selected !== undefined && fitWithout(points, selected).line;
+  const residualsFrom = mode === 'yours' ? lineOfHandles(handles) : fit.line;
   const centre = mode === 'correlation' && fit.centre;
   const summary = [
     `Scatterplot of ${formatCountOf(points.length, 'point')}`,
@@ -33,7 +34,7 @@ export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }):
     fit.line && formatEquation(fit.line, decimals),
     ringed && `Selected: x ${ringed.x}, y ${ringed.y}`,
   ];
-  const emptyHint = isDeleting ? 'Turn off Delete mode to add points' : 'Tap anywhere to add a point';
+  const emptyHint = isDeleting ? 'Switch off Delete to add points' : 'Tap anywhere to add a point';
 
   return (
     <SquarePlot
@@ -51,10 +52,10 @@ export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }):
       {lineWithout && (
         <StraightLine testID="mark-without" line={lineWithout} tone="muted" width={1.8} dashed />
       )}
-      {mode !== 'yours' && showResiduals && fit.line && <Residuals points={points} line={fit.line} />}
+      {showResiduals && residualsFrom && <Residuals points={points} line={residualsFrom} />}
       {mode === 'yours' && <OwnLine points={points} handles={handles} />}
-      {showLine && fit.line && (
-        <StraightLine testID="mark-line" line={fit.line} tone="teal" width={mode === 'yours' ? 1.5 : 3} />
+      {(mode === 'yours' ? revealsBest : showLine) && fit.line && (
+        <StraightLine testID="mark-line" line={fit.line} tone="teal" width={3} />
       )}
       {centre ? (
         <PushDots points={points} centre={centre} diameter={diameter} />

@@ -8,22 +8,36 @@ import { Toggle, ToggleRow } from '@/components/ui/Toggle';
 import { COORDINATE } from '@/models/parameters';
 import { clearPoints, HANDLE_XS, undo } from '@/models/scatter';
 import { changeDrawing, editDrawing, moveHandle, scatterStore } from '@/stores/scatter';
+import { useLayout } from '@/theme/layout';
 
 import { PointEditor } from './PointEditor';
 
-export function ScatterControls(): ReactNode {
+export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode {
+  const { isCompact } = useLayout();
+  const revealsBest = useStore(scatterStore, (state) =>
+    hasViews && state.view === 'yours' ? state.revealsBest : undefined,
+  );
   const showLine = useStore(scatterStore, ({ drawing }) => drawing.showLine);
   const showResiduals = useStore(scatterStore, ({ drawing }) => drawing.showResiduals);
   const isDeleting = useStore(scatterStore, (state) => state.isDeleting);
   return (
     <>
       <ToggleRow>
-        <Toggle
-          name="line"
-          label="Line"
-          value={showLine}
-          onChange={(next) => changeDrawing({ showLine: next })}
-        />
+        {revealsBest === undefined ? (
+          <Toggle
+            name="line"
+            label="Line"
+            value={showLine}
+            onChange={(next) => changeDrawing({ showLine: next })}
+          />
+        ) : (
+          <Toggle
+            name="line"
+            label="Best fit"
+            value={revealsBest}
+            onChange={(next) => scatterStore.setState({ revealsBest: next })}
+          />
+        )}
         <Toggle
           name="residuals"
           label="Residuals"
@@ -32,7 +46,7 @@ export function ScatterControls(): ReactNode {
         />
         <Toggle
           name="delete"
-          label="Delete mode"
+          label={isCompact ? 'Delete' : 'Delete mode'}
           value={isDeleting}
           onChange={(next) => scatterStore.setState({ isDeleting: next })}
         />

@@ -22,7 +22,7 @@ const FigureColumn = memo(function FigureColumn({
   room,
 }: Figure & { room: number }): ReactNode {
   const { isCompact } = useLayout();
-  const size = isCompact ? 20 : 27;
+  const size = isCompact ? Math.min(20, room / 3.5) : 27;
   return (
     <View className="flex-1 items-center justify-end">
       <Txt
@@ -48,7 +48,7 @@ export function Figures({ figures }: { figures: (Figure | false)[] }): ReactNode
   const { stageWidth, arrangement, isCompact, scale, plotFont } = useLayout();
   const shown = figures.filter((figure) => !!figure);
   const backButton = arrangement === 'short' ? TARGET_SIZE - 6 : 0;
-  const room = ((stageWidth - backButton) / shown.length - 4) / scale;
+  const room = ((stageWidth - backButton) / shown.length - 6) / scale;
   return (
     <View className="flex-row" style={{ marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}>
       {shown.map((figure) => (

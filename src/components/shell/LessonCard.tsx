@@ -29,7 +29,7 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
   const { title, question, steps, answer, setups } = LESSONS[module][state?.index ?? 0];
   const heading = (
     <Txt variant="strong" size={state ? 14.5 : 13.5} style={{ flex: 1 }}>
-      {title}
+      {state ? title : `Try: ${title}`}
     </Txt>
   );
 

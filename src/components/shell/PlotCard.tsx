@@ -28,7 +28,7 @@ export function PlotCard({ children, foot, sideWidth = 128 }: Props): ReactNode 
       {foot && (
         <View
           className={isBeside ? 'justify-evenly' : 'gap-1'}
-          style={isBeside ? { width: sideWidth } : undefined}
+          style={isBeside ? { width: sideWidth } : { marginTop: 0.35 * padding }}
         >
           {foot}
         </View>

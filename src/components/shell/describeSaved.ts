@@ -36,5 +36,9 @@ function facts(item: SavedItem): (string | false)[] {
 
 /** A plot's point count, or a preset's parameters. */
 export function describeSaved(item: SavedItem): string {
-  return facts(item).filter(Boolean).join(', ');
+  // A line may break between facts, but not round a sign.
+  return facts(item)
+    .filter(Boolean)
+    .join(', ')
+    .replace(/ ([=<>≠]) /g, '\u00a0$1\u00a0');
 }

@@ -42,5 +42,5 @@ export function Toggle({ name, label, value, onChange }: Props): ReactNode {
 
 /** Switches share a line where they fit. */
 export function ToggleRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row flex-wrap gap-x-5">{children}</View>;
+  return <View className="flex-row flex-wrap gap-x-3.5">{children}</View>;
 }
