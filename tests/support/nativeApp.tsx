@@ -1,0 +1,42 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+
+/** Jest lays nothing out, so each plot is told its size. */
+export async function settle() {
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  for (const view of screen.queryAllByTestId('measured')) {
+    fireEvent(view, 'layout', { nativeEvent: { layout: { width: 360, height: 420 } } });
+  }
+}
+
+export async function press(...testIDs) {
+  for (const testID of testIDs) {
+    fireEvent.press(screen.getByTestId(testID));
+    await settle();
+  }
+}
+
+export async function launch(module) {
+  render(<App />);
+  await screen.findByTestId('action-open-means');
+  if (module) await press(`action-open-${module}`);
+}
+
+/** Types without leaving the field, as on a phone, where tapping a button does not blur it. */
+export const type = (name, text) => fireEvent.changeText(screen.getByTestId(`field-${name}`), text);
+
+export const stat = (name) => screen.getByTestId(`stat-${name}`);
+
+/** Sends one responder event to the scatterplot, at canvas coordinates. */
+export function touchCanvas(phase, x, y) {
+  const { width, marginLeft, marginTop } = screen.getByTestId('plot-scatter').props.style;
+  const [locationX, locationY] = [marginLeft + (width * x) / 100, marginTop + width * (1 - y / 100)];
+  const finger = { identifier: 1, locationX, locationY, pageX: locationX + 30, pageY: locationY + 120 };
+  act(
+    () =>
+      void screen
+        .getByTestId('touch-surface')
+        .props[`onResponder${phase}`]({ nativeEvent: { ...finger, touches: [finger] }, preventDefault() {} }),
+  );
+}
