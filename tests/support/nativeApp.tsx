@@ -37,6 +37,6 @@ export function touchCanvas(phase, x, y) {
     () =>
       void screen
         .getByTestId('touch-surface')
-        .props[`onResponder${phase}`]({ nativeEvent: { ...finger, touches: [finger] }, preventDefault() {} }),
+        .props[`onResponder${phase}`]({ nativeEvent: { ...finger, touches: [finger] } }),
   );
 }

@@ -8,7 +8,8 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/theme/layout';
 import type { Span } from '@/utils/numbers';
 
-import { FrameContext, linearScale, YScaleContext, type Margins } from './frame';
+import { FrameContext, YScaleContext, type Margins } from './frame';
+import { linearScale } from './scale';
 import { TouchSurface, type TouchHandlers } from './TouchSurface';
 
 const UNIT: Span = [0, 1];

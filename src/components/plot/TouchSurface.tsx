@@ -3,6 +3,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 
 import { commitTyping } from '@/components/ui/typing';
 
+import { claimTouches } from './claimTouches';
 import { useFrame, useYScale } from './frame';
 
 interface Position {
@@ -45,21 +46,16 @@ export function TouchSurface({ onDown, onMove, onUp, onCancel }: TouchHandlers):
       onMove?.({ x: x.invert(touch.pageX - origin.left), y: y.invert(touch.pageY - origin.top) });
   };
 
-  const release = (event: GestureResponderEvent): void => {
-    // A browser would take a quick drag for a fling, and spend the next tap on stopping it.
-    event.preventDefault();
-    onUp?.();
-  };
-
   return (
     <View
+      ref={claimTouches}
       testID="touch-surface"
       className="absolute inset-0 web:cursor-crosshair web:touch-none web:select-none"
       onStartShouldSetResponder={always}
       onResponderTerminationRequest={never}
       onResponderGrant={grant}
       onResponderMove={move}
-      onResponderRelease={release}
+      onResponderRelease={() => onUp?.()}
       onResponderTerminate={() => onCancel?.()}
     />
   );

@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
 
 import type { Size } from '@/components/ui/Measured';
-import type { Span } from '@/utils/numbers';
+
+import type { Scale } from './scale';
 
 export interface Margins {
   left: number;
@@ -10,28 +11,12 @@ export interface Margins {
   bottom: number;
 }
 
-/** Maps data units to the plot's own pixels. */
-export interface Scale {
-  (value: number): number;
-  span: Span;
-  invert(pixel: number): number;
-}
-
 /** The plot's size, the edges of its data area, and its horizontal scale. */
 export interface Frame extends Size, Margins {
   x: Scale;
   font: number;
   /** The multiplier for strokes and dots. */
   weight: number;
-}
-
-export function linearScale(span: Span, from: number, to: number): Scale {
-  const [low, high] = span;
-  const slope = (to - from) / (high - low);
-  return Object.assign((value: number) => from + (value - low) * slope, {
-    span,
-    invert: (pixel: number) => low + (pixel - from) / slope,
-  });
 }
 
 /** Room for the tick labels that a plot has. */

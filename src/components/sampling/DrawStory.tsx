@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 
 import { AnimatedStroke } from '@/components/plot/AnimatedStroke';
 import { dotGrid, dotStrip } from '@/components/plot/dotLayout';
-import { linearScale } from '@/components/plot/frame';
+import { linearScale } from '@/components/plot/scale';
 import { ringHole } from '@/components/plot/ink';
 import { dotAt, type Position } from '@/components/plot/paths';
 import type { Size } from '@/components/ui/Measured';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { linearScale } from '@/components/plot/frame';
+import { linearScale } from '@/components/plot/scale';
 import { Legend } from '@/components/plot/Legend';
 import { PlotCard } from '@/components/shell/PlotCard';
 import { useStory } from '@/components/shell/useStory';
