@@ -7,7 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useColorScheme, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
 import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -63,13 +63,11 @@ export function App(): ReactNode {
 
   if (!isLoaded || !(areFontsLoaded || fontError)) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <SchemeContext value={scheme}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <SafeWindow />
-        </SchemeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SchemeContext value={scheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <SafeWindow />
+      </SchemeContext>
+    </SafeAreaProvider>
   );
 }

@@ -1,8 +1,8 @@
 import { binomialCounts, binomialProbabilities } from '@/stats/binomial';
 import { binIndex, countInBins, latticeBins, type Bins } from '@/stats/bins';
 import type { Normal } from '@/stats/normal';
-import { bernoulliSample, resampleInto, type Random } from '@/stats/random';
-import { mean, momentsOf, NO_MOMENTS, standardError, type Moments } from '@/stats/summary';
+import { bernoulliSample, resample, resampledSum, type Random } from '@/stats/random';
+import { momentsOf, NO_MOMENTS, standardError, sum, type Moments } from '@/stats/summary';
 
 import type { Population } from './population';
 
@@ -44,29 +44,23 @@ export function startRun(population: Population, n: number): SamplingRun {
   return { plan, counts: countInBins(bins, []), moments: NO_MOMENTS, lastSample: [], lastBatch: 0 };
 }
 
-function drawBatch(
-  { population, n }: SamplingPlan,
-  size: number,
-  random: Random,
-): { means: number[]; lastSample: number[] } {
-  if (population.kind === 'prop') {
-    // Only the last sample is shown, so only it needs its individual outcomes.
-    const means = binomialCounts(random, size - 1, n, population.mean).map((successes) => successes / n);
-    const lastSample = bernoulliSample(random, n, population.mean);
-    return { means: [...means, mean(lastSample)], lastSample };
-  }
-  const lastSample = new Array<number>(n).fill(0);
-  const means = Array.from(
-    { length: size },
-    () => resampleInto(lastSample, random, population.dataset.values) / n,
-  );
-  return { means, lastSample };
+function drawSample({ population, n }: SamplingPlan, random: Random): number[] {
+  return population.kind === 'prop'
+    ? bernoulliSample(random, n, population.mean)
+    : resample(random, n, population.dataset.values);
+}
+
+function drawSums({ population, n }: SamplingPlan, samples: number, random: Random): number[] {
+  if (population.kind === 'prop') return binomialCounts(random, samples, n, population.mean);
+  return Array.from({ length: samples }, () => resampledSum(random, n, population.dataset.values));
 }
 
 export function drawSamples(run: SamplingRun, requested: number, random: Random): SamplingRun {
   const size = Math.min(requested, LARGEST_BATCH, MOST_SAMPLES - run.moments.count);
   if (size <= 0) return run;
-  const { means, lastSample } = drawBatch(run.plan, size, random);
+  // Only the last sample is shown, so only it needs its individual values.
+  const lastSample = drawSample(run.plan, random);
+  const means = [...drawSums(run.plan, size - 1, random), sum(lastSample)].map((total) => total / run.plan.n);
   return {
     plan: run.plan,
     counts: countInBins(run.plan.bins, means, run.counts),

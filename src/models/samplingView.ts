@@ -10,6 +10,8 @@ const CURVE_REACH = 3.5;
 /** Before there are enough bars to match, the curve and the last run are drawn as if for this many samples. */
 const PREVIEW_SAMPLES = 50;
 const LEAST_TOP_COUNT = 8;
+/** The count axis grows in steps, so that between them the bars can be seen to rise. */
+const AXIS_GROWTH = 1.25;
 
 export interface Histogram {
   bins: Bins;
@@ -82,5 +84,6 @@ export function outlineOf(earlier: SamplingRun, run: SamplingRun): Histogram {
 /** Leaves room for the curve even while it is hidden, so that the overlay's switch does not move the bars. */
 export function topCount(run: SamplingRun, outline?: Histogram): number {
   const heights = [...run.counts, ...(expectedCounts(run) ?? []), ...(outline?.heights ?? [])];
-  return 1.06 * Math.max(LEAST_TOP_COUNT, curveHeight(run, run.plan.theory.mean), ...heights);
+  const tallest = 1.04 * Math.max(LEAST_TOP_COUNT, curveHeight(run, run.plan.theory.mean), ...heights);
+  return AXIS_GROWTH ** Math.ceil(Math.log(tallest) / Math.log(AXIS_GROWTH));
 }

@@ -1,5 +1,5 @@
 export interface Random {
-  /** A uniform value in [0, 1). */
+  /** A uniform value in [0, 1), with a double's full precision. */
   next(): number;
 }
 
@@ -9,14 +9,13 @@ export const systemRandom: Random = { next: Math.random };
 /** A reproducible source: a Weyl sequence passed through an integer hash. */
 export function seededRandom(seed: number): Random {
   let state = seed | 0;
-  return {
-    next() {
-      state = (state + 0x9e3779b9) | 0;
-      let bits = Math.imul(state ^ (state >>> 16), 0x21f0aaad);
-      bits = Math.imul(bits ^ (bits >>> 15), 0x735a2d97);
-      return ((bits ^ (bits >>> 15)) >>> 0) / 2 ** 32;
-    },
+  const next32 = (): number => {
+    state = (state + 0x9e3779b9) | 0;
+    let bits = Math.imul(state ^ (state >>> 16), 0x21f0aaad);
+    bits = Math.imul(bits ^ (bits >>> 15), 0x735a2d97);
+    return (bits ^ (bits >>> 15)) >>> 0;
   };
+  return { next: () => next32() / 2 ** 32 + (next32() >>> 11) / 2 ** 53 };
 }
 
 /** n values from N(mean, sd), two at a time by the Box–Muller transform. */
@@ -36,12 +35,25 @@ export function bernoulliSample(random: Random, n: number, p: number): number[] 
   return Array.from({ length: n }, () => (random.next() < p ? 1 : 0));
 }
 
-/** Overwrites `sample` with draws, with replacement, and returns their sum. A batch reuses one array. */
-export function resampleInto(sample: number[], random: Random, population: readonly number[]): number {
+export function resample(random: Random, n: number, population: readonly number[]): number[] {
+  return Array.from({ length: n }, () => population[Math.floor(random.next() * population.length)]);
+}
+
+/**
+ * The sum of a resample, for a batch that needs nothing else. Asking for a random number is the slow step on a
+ * phone, so each gives three draws: its first three digits in base N. That needs N³ to be far below 2⁵³.
+ */
+export function resampledSum(random: Random, n: number, population: readonly number[]): number {
   const size = population.length;
   let total = 0;
-  for (let i = 0, n = sample.length; i < n; i++) {
-    total += sample[i] = population[(random.next() * size) | 0];
+  let left = n;
+  for (; left >= 3; left -= 3) {
+    const first = random.next() * size;
+    const i = first | 0;
+    const second = (first - i) * size;
+    const j = second | 0;
+    total += population[i] + population[j] + population[((second - j) * size) | 0];
   }
+  for (; left > 0; left--) total += population[(random.next() * size) | 0];
   return total;
 }

@@ -59,8 +59,10 @@ export function formatEquation(line: { slope: number; intercept: number }, decim
   return `ŷ = ${formatFixed(line.intercept, decimals)} ${sign} ${formatFixed(Math.abs(line.slope), decimals)}x`;
 }
 
-const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
+// Built on first use: it is slow enough to delay the launch.
+let dateFormat: Intl.DateTimeFormat | undefined;
 
 export function formatDate(iso: string): string {
+  dateFormat ??= new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
   return dateFormat.format(new Date(iso));
 }

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { binomialCounts, binomialProbabilities, chanceRange } from '@/stats/binomial';
 import { tStar, waldCoverage } from '@/stats/intervals';
 import { normalCdf, normalQuantile } from '@/stats/normal';
-import { bernoulliSample, normalSample, seededRandom } from '@/stats/random';
+import { bernoulliSample, normalSample, resampledSum, seededRandom } from '@/stats/random';
 import { tQuantile } from '@/stats/student';
 import { mean, momentsOf, populationSd, sampleSd, skewness, sum } from '@/stats/summary';
 
@@ -104,6 +104,24 @@ describe('random draws', () => {
     expect(Math.abs(mean(values) - 100)).toBeLessThan(0.2);
     expect(Math.abs(sampleSd(momentsOf(values)) - 15)).toBeLessThan(0.15);
     expect(values.filter((x) => x > 100 + 1.96 * 15).length / 1e5).toBeCloseTo(0.025, 2);
+  });
+
+  test('draws that share a random number are uniform and independent', () => {
+    const random = seededRandom(6);
+    // With these values a sum tells how many of each were drawn: the chances are multinomial.
+    const sums = Array.from({ length: 81_000 }, () => resampledSum(random, 4, [1, 10, 100]));
+    for (const [total, ways] of [
+      [4, 1],
+      [400, 1],
+      [13, 4],
+      [22, 6],
+      [112, 12],
+      [211, 12],
+    ]) {
+      expect(Math.abs(sums.filter((each) => each === total).length - 1000 * ways)).toBeLessThan(
+        4 * Math.sqrt(1000 * ways),
+      );
+    }
   });
 
   test('binomial and Bernoulli draws follow p', () => {

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
 import { FONTS, textWidth } from '@/theme/fonts';
 import { usePalette, type Tone } from '@/theme/palette';
 import { clamp } from '@/utils/numbers';
 
 import { useFrame, type Frame } from './frame';
+import { Lettering } from './ink';
+import { px } from './paths';
 
 /** Positioned in pixels, with y at the middle of the text. */
 export interface Label {
@@ -57,26 +59,26 @@ export function Labels({
     frame,
   );
   const layer = (isHalo: boolean): ReactNode =>
-    placed.map(({ text, x, y, anchor = 'middle', tone = 'text' }, index) => (
-      <Text
+    placed.map(({ text, x, y, anchor, tone = 'text' }, index) => (
+      <Lettering
         key={index}
-        x={x}
-        y={y + 0.35 * frame.font}
-        textAnchor={anchor}
-        fontFamily={FONTS.bold}
-        fontSize={frame.font}
-        fill={palette[isHalo ? 'page' : tone]}
-        stroke={isHalo ? palette.page : undefined}
-        strokeWidth={isHalo ? 3.5 : undefined}
-        strokeLinejoin="round"
-      >
-        {text}
-      </Text>
+        text={text}
+        x={px(x)}
+        y={px(y + 0.35 * frame.font)}
+        anchor={anchor}
+        fill={isHalo ? undefined : palette[tone]}
+      />
     ));
   return (
-    <>
-      {halo && layer(true)}
-      {layer(false)}
-    </>
+    placed.length > 0 && (
+      <G fontFamily={FONTS.bold} fontSize={frame.font}>
+        {halo && (
+          <G stroke={palette.page} strokeWidth={3.5} strokeLinejoin="round" fill="none">
+            {layer(true)}
+          </G>
+        )}
+        {layer(false)}
+      </G>
+    )
   );
 }

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
-import { G, Text } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
 import { FONTS, textWidth } from '@/theme/fonts';
 import { usePalette } from '@/theme/palette';
@@ -8,7 +8,7 @@ import { formatPlain } from '@/utils/format';
 import { clamp, type Span } from '@/utils/numbers';
 
 import { useFrame, useYScale, type Frame } from './frame';
-import { Stroke } from './ink';
+import { Lettering, Stroke } from './ink';
 import { lineBetween, pathOf } from './paths';
 
 interface AxisProps {
@@ -65,16 +65,10 @@ export function XAxis({
         <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={font}>
           {fitLabels(values, format, frame, unit ? textWidth(unit, font) + 0.3 * font : 0).map(
             (label, index) => (
-              <Text key={index} x={label.x} y={baseline} textAnchor="middle">
-                {label.text}
-              </Text>
+              <Lettering key={index} text={label.text} x={label.x} y={baseline} />
             ),
           )}
-          {unit && (
-            <Text x={width - 1} y={baseline} textAnchor="end">
-              {unit}
-            </Text>
-          )}
+          {unit && <Lettering text={unit} x={width - 1} y={baseline} anchor="end" />}
         </G>
       )}
     </>
@@ -95,14 +89,13 @@ export function YAxis({ ticks, format = formatPlain }: AxisProps): ReactNode {
         {values
           .filter((tick, index) => index % stride === 0 && y(tick) >= 0.55 * font)
           .map((tick, index) => (
-            <Text
+            <Lettering
               key={index}
               x={left - 0.45 * font}
               y={Math.min(y(tick) + 0.35 * font, bottom + 0.1 * font)}
-              textAnchor="end"
-            >
-              {format(tick)}
-            </Text>
+              anchor="end"
+              text={format(tick)}
+            />
           ))}
       </G>
     </>

@@ -1,5 +1,5 @@
-import { useId, type ReactNode } from 'react';
-import { Defs, Path, Pattern, type PathProps } from 'react-native-svg';
+import { memo, useId, type ReactNode } from 'react';
+import { Defs, Path, Pattern, Text, type PathProps } from 'react-native-svg';
 
 import { useLayout } from '@/theme/layout';
 import { usePalette, type Tone } from '@/theme/palette';
@@ -91,3 +91,26 @@ export function DotInk({ d, diameter, hollow, ...style }: DotStyle & { d: string
     </>
   );
 }
+
+interface LetteringProps {
+  text: string;
+  x: number;
+  y: number;
+  anchor?: 'start' | 'middle' | 'end';
+  fill?: string;
+}
+
+/** One line of text, in the font of the group round it. It is redrawn only when it changes. */
+export const Lettering = memo(function Lettering({
+  text,
+  x,
+  y,
+  anchor = 'middle',
+  fill,
+}: LetteringProps): ReactNode {
+  return (
+    <Text x={x} y={y} textAnchor={anchor} {...(fill && { fill })}>
+      {text}
+    </Text>
+  );
+});

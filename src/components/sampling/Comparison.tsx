@@ -12,6 +12,8 @@ import { formatFixed, formatSpread } from '@/utils/format';
 
 import { WORDING } from './wording';
 
+const CELLS = [1, 1, 0.75].map((flex) => ({ flex, textAlign: 'right' as const }));
+
 function Row({ label, cells, tone }: { label: string; cells: string[]; tone: Tone }): ReactNode {
   return (
     <View className="flex-row">
@@ -19,13 +21,7 @@ function Row({ label, cells, tone }: { label: string; cells: string[]; tone: Ton
         {label}
       </Txt>
       {cells.map((cell, index) => (
-        <Txt
-          key={index}
-          variant="caption"
-          tone={tone === 'muted' ? tone : 'text'}
-          tight
-          style={{ flex: index === 2 ? 0.75 : 1, textAlign: 'right' }}
-        >
+        <Txt key={index} variant="caption" tone={tone === 'muted' ? tone : 'text'} tight style={CELLS[index]}>
           {cell}
         </Txt>
       ))}

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { NameDialog } from '@/components/shell/NameDialog';
@@ -57,12 +58,13 @@ export function SavedList(): ReactNode {
   };
 
   return (
-    <>
+    <GestureHandlerRootView>
       <FlatList
         testID="saved-list"
         data={newestFirst([...plots, ...presets])}
         windowSize={5}
-        maxToRenderPerBatch={3}
+        maxToRenderPerBatch={1}
+        initialNumToRender={8}
         contentContainerStyle={{ flexGrow: 1 }}
         ListEmptyComponent={WHEN_EMPTY[status]}
         renderItem={({ item }) => (
@@ -86,6 +88,6 @@ export function SavedList(): ReactNode {
           <Txt>“{deleting.name}” will be removed from this device for good.</Txt>
         </Overlay>
       )}
-    </>
+    </GestureHandlerRootView>
   );
 }

@@ -5,6 +5,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
+const CHEVRON = <Icon name="chevron-forward" tone="muted" size={18} />;
+
 interface Props {
   testID: string;
   title: string;
@@ -15,14 +17,7 @@ interface Props {
   onPress(): void;
 }
 
-export function ListRow({
-  testID,
-  title,
-  detail,
-  leading,
-  trailing = <Chevron />,
-  onPress,
-}: Props): ReactNode {
+export function ListRow({ testID, title, detail, leading, trailing = CHEVRON, onPress }: Props): ReactNode {
   return (
     <Touchable
       testID={testID}
@@ -40,8 +35,4 @@ export function ListRow({
       {trailing}
     </Touchable>
   );
-}
-
-function Chevron(): ReactNode {
-  return <Icon name="chevron-forward" tone="muted" size={18} />;
 }

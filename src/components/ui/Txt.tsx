@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONTS } from '@/theme/fonts';
 import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
@@ -20,6 +20,7 @@ interface Props extends TextProps {
   centred?: boolean;
   /** For text in a fixed space: it follows the system's text size only so far. */
   tight?: boolean;
+  style?: TextStyle;
 }
 
 export function Txt({ variant = 'body', tone, size, centred, tight, style, ...rest }: Props): ReactNode {
@@ -35,7 +36,7 @@ export function Txt({ variant = 'body', tone, size, centred, tight, style, ...re
         fontVariant: ['tabular-nums'],
         color: palette[tone ?? (variant === 'caption' ? 'muted' : 'text')],
         textAlign: centred ? 'center' : undefined,
-        ...(style as object),
+        ...style,
       }}
       {...rest}
     />
