@@ -27,7 +27,7 @@ function SafeWindow(): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { page } = usePalette();
-  useEffect(() => void setBackgroundColorAsync(page).then(hideAsync), [page]);
+  useEffect(() => void setBackgroundColorAsync(page).finally(hideAsync), [page]);
   return (
     <LayoutContext value={layoutFor(width - left - right, height - top - bottom, fontScale)}>
       <ThemedRoot>

@@ -23,18 +23,19 @@ import { HomeTab } from './tabs/HomeTab';
 import { SavedTab } from './tabs/SavedTab';
 import { SettingsTab } from './tabs/SettingsTab';
 
-const SCREENS: Record<RouteName, ComponentType> = {
-  home: HomeTab,
-  saved: SavedTab,
-  settings: SettingsTab,
-  cltMean: MeansScreen,
-  cltProp: ProportionsScreen,
-  correlation: CorrelationScreen,
-  regression: RegressionScreen,
-  guess: GuessScreen,
-  guessHistory: GuessHistoryScreen,
-  coverage: CoverageScreen,
-  errors: PowerScreen,
+// Functions, so that a screen's code does not run until it is opened.
+const SCREENS: Record<RouteName, () => ComponentType> = {
+  home: () => HomeTab,
+  saved: () => SavedTab,
+  settings: () => SettingsTab,
+  cltMean: () => MeansScreen,
+  cltProp: () => ProportionsScreen,
+  correlation: () => CorrelationScreen,
+  regression: () => RegressionScreen,
+  guess: () => GuessScreen,
+  guessHistory: () => GuessHistoryScreen,
+  coverage: () => CoverageScreen,
+  errors: () => PowerScreen,
 };
 
 const Tabs = createBottomTabNavigator<RouteParams>();
@@ -69,7 +70,7 @@ export function Navigator(): ReactNode {
           <Tabs.Screen
             key={name}
             name={name}
-            component={SCREENS[name]}
+            getComponent={SCREENS[name]}
             options={{ title: `${ROUTES[name].title} · Statistics Concept Simulator` }}
           />
         ))}

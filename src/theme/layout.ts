@@ -11,6 +11,8 @@ export interface Layout {
   isCompact: boolean;
   /** How much figures and strokes grow, so that a large screen can be read from the back of a room. */
   scale: number;
+  /** The system's text size. */
+  fontScale: number;
   plotFont: number;
   gutter: number;
   width: number;
@@ -36,6 +38,7 @@ export function layoutFor(width: number, height: number, fontScale: number): Lay
     arrangement,
     isCompact,
     scale,
+    fontScale,
     plotFont: (isCompact ? 11.5 : 13) * scale * clamp(fontScale, 1, TIGHT_FONT_SCALE),
     gutter,
     width,

@@ -36,6 +36,34 @@ test('the slider asks once, on release, and Cancel restores n', async () => {
   expect(stat('count')).toHaveTextContent('10');
 });
 
+test('touching a thumb without moving it changes nothing', async () => {
+  samplingStores.cltProp.getState().draw(10);
+  await launch('proportions');
+  fireEvent(screen.getByTestId('slider-p', HIDDEN), 'slidingComplete', 0);
+  expect(screen.queryByTestId('action-confirm')).toBeNull();
+});
+
+test('two overlays raised by one tap are shown one after the other', async () => {
+  samplingStores.cltMean.getState().draw(10);
+  await launch('means');
+  type('n', '30');
+  await press('action-save');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  await press('action-confirm');
+  expect(screen.getByTestId('field-name')).toBeTruthy();
+  expect(screen.getByTestId('field-n', HIDDEN)).toHaveDisplayValue('30');
+});
+
+test('a plot squeezed flat by the keyboard still draws', async () => {
+  await launch('proportions');
+
+  fireEvent(screen.getByTestId('measured'), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 60 } },
+  });
+  fireEvent.press(screen.getByTestId('action-draw-1'));
+  expect(screen.getByTestId('mark-story', HIDDEN)).toBeTruthy();
+});
+
 test('a run button or a stepper applies text that is still being typed', async () => {
   await launch('power');
   type('n', '35');
@@ -60,13 +88,13 @@ test('a mean gets a keypad with a minus key', async () => {
 test('points are added, dragged and saved, in a dialog that allows landscape', async () => {
   await launch('regression');
   for (const at of [10, 20, 30])
-    ['Grant', 'Release'].forEach((phase) => touchCanvas(phase, at + 0.8, at - 0.8));
+    for (const phase of ['Grant', 'End']) await touchCanvas(phase, at + 0.8, at - 0.8);
   expect(stat('r')).toHaveTextContent('1.000');
 
-  touchCanvas('Grant', 30, 30);
-  touchCanvas('Move', 30, 50);
+  await touchCanvas('Grant', 30, 30);
+  await touchCanvas('Move', 30, 50);
   expect(isDragInProgress()).toBe(true);
-  touchCanvas('Release', 30, 50);
+  await touchCanvas('End', 30, 50);
   expect(stat('slope')).toHaveTextContent('2.000');
 
   await press('action-save');

@@ -29,14 +29,17 @@ export const type = (name, text) => fireEvent.changeText(screen.getByTestId(`fie
 export const stat = (name) => screen.getByTestId(`stat-${name}`);
 
 /** Sends one responder event to the scatterplot, at canvas coordinates. */
-export function touchCanvas(phase, x, y) {
+export async function touchCanvas(phase, x, y) {
   const { width, marginLeft, marginTop } = screen.getByTestId('plot-scatter').props.style;
   const [locationX, locationY] = [marginLeft + (width * x) / 100, marginTop + width * (1 - y / 100)];
   const finger = { identifier: 1, locationX, locationY, pageX: locationX + 30, pageY: locationY + 120 };
-  act(
-    () =>
+  await act(
+    async () =>
       void screen
         .getByTestId('touch-surface')
-        .props[`onResponder${phase}`]({ nativeEvent: { ...finger, touches: [finger] } }),
+        .props[`onResponder${phase}`]({
+          nativeEvent: { ...finger, touches: phase === 'End' ? [] : [finger] },
+        }),
   );
+  await settle();
 }

@@ -6,8 +6,8 @@ import { usePalette, type Tone } from '@/theme/palette';
 import { clamp } from '@/utils/numbers';
 
 import { useFrame, type Frame } from './frame';
-import { Lettering } from './ink';
-import { px } from './paths';
+import { Lettering, Stroke } from './ink';
+import { lineBetween, px } from './paths';
 
 /** Positioned in pixels, with y at the middle of the text. */
 export interface Label {
@@ -80,5 +80,22 @@ export function Labels({
         {layer(false)}
       </G>
     )
+  );
+}
+
+/** x̄, with its bar drawn as a stroke: react-native-svg on iOS puts a combining mark beside its letter. */
+export function XBarLabel({ x, y, tone }: { x: number; y: number; tone: Tone }): ReactNode {
+  const { font, weight } = useFrame();
+  const middle = Math.max(y, 0.65 * font);
+  return (
+    <>
+      <Labels halo labels={[{ text: 'x', x, y: middle, tone }]} />
+      <Stroke
+        d={lineBetween(x - 0.27 * font, middle - 0.4 * font, x + 0.27 * font, middle - 0.4 * font)}
+        tone={tone}
+        width={(0.1 * font) / weight}
+        flat
+      />
+    </>
   );
 }

@@ -71,27 +71,25 @@ export function Plot({
   );
   const yScale = useMemo(() => linearScale([yLow, yHigh], bottom, top), [yLow, yHigh, bottom, top]);
 
+  const box = {
+    marginLeft: left,
+    marginTop: top,
+    marginRight: width - right,
+    marginBottom: margins.bottom,
+    width: right - left,
+    height: bottom - top + footer,
+  };
   return (
-    <View style={{ width, height }}>
-      <View
-        testID={`plot-${name}`}
-        accessible
-        role="img"
-        aria-label={summary}
-        style={{ marginLeft: left, marginTop: top, width: right - left, height: bottom - top + footer }}
-      >
-        <FrameContext value={frame}>
-          <YScaleContext value={yScale}>
-            <View style={{ position: 'absolute', left: -left, top: -top, width, height }}>
-              <Svg width={width} height={height}>
-                {children}
-              </Svg>
-              {touch && <TouchSurface {...touch} />}
-            </View>
-          </YScaleContext>
-        </FrameContext>
-        {hint && <Hint>{hint}</Hint>}
-      </View>
+    <View testID={`plot-${name}`} accessible role="img" aria-label={summary} style={box}>
+      <FrameContext value={frame}>
+        <YScaleContext value={yScale}>
+          <Svg width={width} height={height} style={{ position: 'absolute', left: -left, top: -top }}>
+            {children}
+          </Svg>
+          {touch && <TouchSurface {...touch} />}
+        </YScaleContext>
+      </FrameContext>
+      {hint && <Hint>{hint}</Hint>}
     </View>
   );
 }

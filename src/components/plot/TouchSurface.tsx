@@ -25,7 +25,7 @@ const never = (): boolean => false;
 
 /** Follows the first finger that lands on a plot, and keeps it until it lifts. */
 export function TouchSurface({ onDown, onMove, onUp, onCancel }: TouchHandlers): ReactNode {
-  const { x } = useFrame();
+  const { x, left, top, width, height } = useFrame();
   const y = useYScale();
   // Page coordinates are used after the first event: on Android, local ones jump when the finger leaves the view.
   const finger = useRef<{ id: string; left: number; top: number }>(undefined);
@@ -46,17 +46,33 @@ export function TouchSurface({ onDown, onMove, onUp, onCancel }: TouchHandlers):
       onMove?.({ x: x.invert(touch.pageX - origin.left), y: y.invert(touch.pageY - origin.top) });
   };
 
+  const end = ({ nativeEvent }: GestureResponderEvent): void => {
+    const origin = finger.current;
+    if (!origin || nativeEvent.touches.some(({ identifier }) => identifier === origin.id)) return;
+    // A cancelled touch ends too, just before it is reported as cancelled.
+    queueMicrotask(() => {
+      if (finger.current !== origin) return;
+      finger.current = undefined;
+      onUp?.();
+    });
+  };
+  const cancel = (): void => {
+    finger.current = undefined;
+    onCancel?.();
+  };
+
   return (
     <View
       ref={claimTouches}
       testID="touch-surface"
-      className="absolute inset-0 web:cursor-crosshair web:touch-none web:select-none"
+      style={{ left: -left, top: -top, width, height }}
+      className="absolute web:cursor-crosshair web:touch-none web:select-none"
       onStartShouldSetResponder={always}
       onResponderTerminationRequest={never}
       onResponderGrant={grant}
       onResponderMove={move}
-      onResponderRelease={() => onUp?.()}
-      onResponderTerminate={() => onCancel?.()}
+      onResponderEnd={end}
+      onResponderTerminate={cancel}
     />
   );
 }

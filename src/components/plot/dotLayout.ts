@@ -46,8 +46,9 @@ export function dotGrid(
   box: { left: number; right: number; top: number; bottom: number },
   weight: number,
 ): DotLayout {
-  const width = box.right - box.left;
-  const height = box.bottom - box.top;
+  // An open keyboard can squeeze a plot to nothing.
+  const width = Math.max(1, box.right - box.left);
+  const height = Math.max(1, box.bottom - box.top);
   const cellFor = (rows: number): number =>
     Math.min(height / rows, width / Math.ceil(count / rows), 26 * weight);
   let rows = 1;

@@ -1,9 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 
+import { commitTyping } from '@/components/ui/typing';
 import { useLayout } from '@/theme/layout';
 
-const ROOM_ABOVE_FIELD = 24;
+const ROOM_ABOVE_FIELD = 4;
 
 /** `topKey` names what leads the column. When it changes, the column scrolls back to show it. */
 export function ControlsScroll({ topKey, children }: { topKey?: string; children: ReactNode }): ReactNode {
@@ -17,13 +18,15 @@ export function ControlsScroll({ topKey, children }: { topKey?: string; children
   }, [topKey]);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
       if (!content.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_, y) =>
         scroller.current?.scrollTo({ y: Math.max(0, y - ROOM_ABOVE_FIELD) }),
       );
     });
-    return () => subscription.remove();
+    // Android's Back hides the keyboard without leaving the field.
+    const hidden = Keyboard.addListener('keyboardDidHide', commitTyping);
+    return () => [shown, hidden].forEach((subscription) => subscription.remove());
   }, []);
 
   return (

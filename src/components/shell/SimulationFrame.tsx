@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TARGET_SIZE } from '@/components/ui/Touchable';
+import { useIsCrampedByKeyboard } from '@/components/ui/useIsCrampedByKeyboard';
 import { useLayout } from '@/theme/layout';
 
 import { ControlsScroll } from './ControlsScroll';
@@ -31,6 +32,7 @@ export function SimulationFrame({
 }: Props): ReactNode {
   const { arrangement, gutter, controlsWidth, isCompact } = useLayout();
   const isPortrait = arrangement === 'portrait';
+  const isCramped = useIsCrampedByKeyboard();
   const isShort = arrangement === 'short';
   const gap = isCompact ? 6 : 0.6 * gutter;
   return (
@@ -51,7 +53,7 @@ export function SimulationFrame({
         </View>
         <View style={{ width: controlsWidth, gap: gap + 2, paddingTop: isShort ? TARGET_SIZE + 2 : 0 }}>
           <ControlsScroll topKey={controlsKey}>{controls}</ControlsScroll>
-          {runButtons}
+          {!isCramped && runButtons}
         </View>
       </View>
     </View>

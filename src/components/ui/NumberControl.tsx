@@ -30,6 +30,7 @@ export function NumberControl({
 }: NumberControlProps): ReactNode {
   const { arrangement, isCompact, scale } = useLayout();
   const [dragged, setDragged] = useState<number>();
+  const reached = useRef<number>(undefined);
   // A stepper may be tapped in the same instant that typed text is applied, before the new value arrives.
   const latest = useRef(value);
   useEffect(() => {
@@ -65,12 +66,15 @@ export function NumberControl({
         onSlide={(stop) => {
           const next = fitToRange(track.valueAt(stop), range);
           commitTyping();
+          reached.current = next;
           setDragged(next);
           onSlide?.(next);
         }}
-        onRelease={(stop) => {
+        onRelease={() => {
           setDragged(undefined);
-          change(fitToRange(track.valueAt(stop), range));
+          // A thumb that was touched but not moved changes nothing.
+          if (reached.current !== undefined) change(reached.current);
+          reached.current = undefined;
         }}
       />
       <IconButton

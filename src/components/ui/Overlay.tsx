@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 
 import { useLayout } from '@/theme/layout';
 import { ThemedRoot } from '@/theme/ThemedRoot';
@@ -11,6 +12,18 @@ import { Txt } from './Txt';
 import { phaseOf, useProgress } from './useProgress';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
+
+// iOS presents one Modal at a time, and a second one that it refuses blocks every touch. So overlays take turns.
+const queue = createStore<string[]>(() => []);
+
+function useIsFirstInQueue(): boolean {
+  const id = useId();
+  useLayoutEffect(() => {
+    queue.setState((ids) => [...ids, id], true);
+    return () => void setTimeout(() => queue.setState((ids) => ids.filter((each) => each !== id), true));
+  }, [id]);
+  return useStore(queue, (ids) => ids[0] === id);
+}
 
 interface Props {
   title: string;
@@ -87,6 +100,7 @@ function SheetBody({ title, onCancel, children }: Props): ReactNode {
 export function Overlay(props: Props): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const { title, confirm, onCancel } = props;
+  if (!useIsFirstInQueue()) return null;
   return (
     <Modal
       transparent

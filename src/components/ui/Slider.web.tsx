@@ -25,11 +25,10 @@ export function Slider({
   onStep,
 }: SliderProps): ReactNode {
   const { scale } = useLayout();
-  const drag = useRef<{ reached?: number }>(undefined);
+  const isHeld = useRef(false);
   const release = (): void => {
-    const reached = drag.current?.reached;
-    drag.current = undefined;
-    if (reached !== undefined) onRelease(reached);
+    isHeld.current = false;
+    onRelease();
   };
   return (
     <input
@@ -41,13 +40,12 @@ export function Slider({
       max={lastStop}
       value={stop}
       style={{ '--filled': `${(100 * stop) / lastStop}%`, fontSize: 22 * scale } as CSSProperties}
-      onPointerDown={() => (drag.current = {})}
+      onPointerDown={() => (isHeld.current = true)}
       onPointerUp={release}
       onPointerCancel={release}
       onChange={({ target }) => {
-        if (!drag.current) return onRelease(target.valueAsNumber);
-        drag.current = { reached: target.valueAsNumber };
         onSlide(target.valueAsNumber);
+        if (!isHeld.current) onRelease();
       }}
       onKeyDown={(event) => {
         const direction = ARROWS[event.key];

@@ -1,5 +1,7 @@
+/** @jsxImportSource react */
+// Text is redrawn at every step of a drag and takes no classes, so it skips NativeWind's wrapper.
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONTS } from '@/theme/fonts';
 import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
@@ -13,7 +15,7 @@ const VARIANTS = {
   caption: { font: FONTS.regular, size: 12.5 },
 };
 
-interface Props extends TextProps {
+interface Props extends Omit<TextProps, 'className'> {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   size?: number;
@@ -25,14 +27,18 @@ interface Props extends TextProps {
 
 export function Txt({ variant = 'body', tone, size, centred, tight, style, ...rest }: Props): ReactNode {
   const palette = usePalette();
-  const fontSize = (size ?? VARIANTS[variant].size) * useLayout().scale;
+  const { scale, fontScale } = useLayout();
+  const fontSize = (size ?? VARIANTS[variant].size) * scale;
+  const largest = tight ? TIGHT_FONT_SCALE : 2;
+  // Android caps the size of the letters but not the height of their line.
+  const lineCap = Platform.OS === 'android' ? Math.min(1, largest / fontScale) : 1;
   return (
     <Text
-      maxFontSizeMultiplier={tight ? TIGHT_FONT_SCALE : 2}
+      maxFontSizeMultiplier={largest}
       style={{
         fontFamily: VARIANTS[variant].font,
         fontSize,
-        lineHeight: Math.round(fontSize * 1.33),
+        lineHeight: Math.round(1.33 * fontSize * lineCap),
         fontVariant: ['tabular-nums'],
         color: palette[tone ?? (variant === 'caption' ? 'muted' : 'text')],
         textAlign: centred ? 'center' : undefined,

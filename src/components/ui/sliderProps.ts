@@ -5,7 +5,7 @@ export interface SliderProps {
   stop: number;
   lastStop: number;
   onSlide(stop: number): void;
-  onRelease(stop: number): void;
+  onRelease(): void;
   /** An arrow key, or a screen reader's swipe. */
   onStep(direction: 1 | -1): void;
 }
