@@ -35,11 +35,9 @@ export async function touchCanvas(phase, x, y) {
   const finger = { identifier: 1, locationX, locationY, pageX: locationX + 30, pageY: locationY + 120 };
   await act(
     async () =>
-      void screen
-        .getByTestId('touch-surface')
-        .props[`onResponder${phase}`]({
-          nativeEvent: { ...finger, touches: phase === 'End' ? [] : [finger] },
-        }),
+      void screen.getByTestId('touch-surface').props[`onResponder${phase}`]({
+        nativeEvent: { ...finger, touches: phase === 'End' ? [] : [finger] },
+      }),
   );
   await settle();
 }

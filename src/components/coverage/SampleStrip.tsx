@@ -20,7 +20,6 @@ function Values({ values }: { values: readonly number[] }): ReactNode {
     <>
       <DotStrip values={inView} />
       <Labels
-        halo
         labels={[
           below > 0 && { text: `← ${below}`, x: left, y, anchor: 'start', tone: 'blueText' },
           above > 0 && { text: `${above} →`, x: right, y, anchor: 'end', tone: 'blueText' },

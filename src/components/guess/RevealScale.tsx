@@ -25,7 +25,6 @@ function Captions({ guess, trueR }: Props): ReactNode {
   const y = top + 0.7 * font;
   return (
     <Labels
-      halo
       labels={[
         { text: 'True r', x: middle - side * gap, y, tone: 'tealText' },
         { text: 'Guess', x: middle + side * gap, y, tone: 'yellowText' },

@@ -7,7 +7,7 @@ import { clamp } from '@/utils/numbers';
 
 import { useFrame, type Frame } from './frame';
 import { Lettering, Stroke } from './ink';
-import { lineBetween, px } from './paths';
+import { lineBetween } from './paths';
 
 /** Positioned in pixels, with y at the middle of the text. */
 export interface Label {
@@ -16,6 +16,8 @@ export interface Label {
   y: number;
   anchor?: 'start' | 'middle' | 'end';
   tone?: Tone;
+  /** A rim of the page's colour, which keeps the label readable where a line crosses it. */
+  halo?: boolean;
 }
 
 const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 };
@@ -44,42 +46,34 @@ function placeLabels(labels: Label[], { width, height, bottom, font }: Frame): L
   });
 }
 
-/** With `halo`, a rim of the page's colour keeps each label readable where a line crosses it. */
-export function Labels({
-  labels,
-  halo,
-}: {
-  labels: (Label | false | undefined)[];
-  halo?: boolean;
-}): ReactNode {
+export function Labels({ labels }: { labels: (Label | false | undefined)[] }): ReactNode {
   const frame = useFrame();
   const palette = usePalette();
   const placed = placeLabels(
     labels.filter((label) => !!label),
     frame,
   );
-  const layer = (isHalo: boolean): ReactNode =>
-    placed.map(({ text, x, y, anchor, tone = 'text' }, index) => (
-      <Lettering
-        key={index}
-        text={text}
-        x={px(x)}
-        y={px(y + 0.35 * frame.font)}
-        anchor={anchor}
-        fill={isHalo ? undefined : palette[tone]}
-      />
-    ));
+  if (placed.length === 0) return null;
+  const lettering = ({ text, x, y, anchor }: Label, index: number, fill?: string): ReactNode => (
+    <Lettering
+      key={index}
+      text={text}
+      x={Math.round(x)}
+      y={Math.round(y + 0.35 * frame.font)}
+      anchor={anchor}
+      fill={fill}
+    />
+  );
+  const halos = placed.filter(({ halo }) => halo).map((label, index) => lettering(label, index));
   return (
-    placed.length > 0 && (
-      <G fontFamily={FONTS.bold} fontSize={frame.font}>
-        {halo && (
-          <G stroke={palette.page} strokeWidth={3.5} strokeLinejoin="round" fill="none">
-            {layer(true)}
-          </G>
-        )}
-        {layer(false)}
-      </G>
-    )
+    <G fontFamily={FONTS.bold} fontSize={frame.font}>
+      {halos.length > 0 && (
+        <G stroke={palette.page} strokeWidth={3.5} strokeLinejoin="round" fill="none">
+          {halos}
+        </G>
+      )}
+      {placed.map((label, index) => lettering(label, index, palette[label.tone ?? 'text']))}
+    </G>
   );
 }
 
@@ -87,11 +81,12 @@ export function Labels({
 export function XBarLabel({ x, y, tone }: { x: number; y: number; tone: Tone }): ReactNode {
   const { font, weight } = useFrame();
   const middle = Math.max(y, 0.65 * font);
+  const centre = Math.round(x);
   return (
     <>
-      <Labels halo labels={[{ text: 'x', x, y: middle, tone }]} />
+      <Labels labels={[{ halo: true, text: 'x', x: centre, y: middle, tone }]} />
       <Stroke
-        d={lineBetween(x - 0.27 * font, middle - 0.4 * font, x + 0.27 * font, middle - 0.4 * font)}
+        d={lineBetween(centre - 0.27 * font, middle - 0.4 * font, centre + 0.27 * font, middle - 0.4 * font)}
         tone={tone}
         width={(0.1 * font) / weight}
         flat

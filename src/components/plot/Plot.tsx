@@ -1,14 +1,15 @@
+/** @jsxImportSource react */
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Size } from '@/components/ui/Measured';
-import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/theme/layout';
 import type { Span } from '@/utils/numbers';
 
 import { FrameContext, YScaleContext, type Margins } from './frame';
+import { Hint } from './Hint';
 import { linearScale } from './scale';
 import { TouchSurface, type TouchHandlers } from './TouchSurface';
 
@@ -90,18 +91,6 @@ export function Plot({
         </YScaleContext>
       </FrameContext>
       {hint && <Hint>{hint}</Hint>}
-    </View>
-  );
-}
-
-function Hint({ children }: { children: string }): ReactNode {
-  return (
-    <View pointerEvents="none" className="items-center justify-center px-2" style={StyleSheet.absoluteFill}>
-      <View className="rounded-control border border-surface bg-page px-3 py-1.5">
-        <Txt variant="caption" tight centred>
-          {children}
-        </Txt>
-      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,8 +26,14 @@ export function PlotHeading({
   const size = isCompact ? 11.5 : 13;
   return (
     <View
-      className="flex-row items-center justify-between"
-      style={{ width, height: headingHeight(plotFont), gap: 6 * scale }}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        width,
+        height: headingHeight(plotFont),
+        gap: 6 * scale,
+      }}
     >
       <Txt variant="strong" size={size + 1.5} tight>
         {title}

@@ -42,9 +42,9 @@ function CurrentPoint({
       <Segments segments={[[point.x, 0, point.x, point.y]]} tone="yellow" width={1.3} dashed />
       <Dots testID="mark-current" points={[point]} tone="yellow" diameter={13} />
       <Labels
-        halo
         labels={[
           {
+            halo: true,
             text,
             x: x(point.x) + side * 0.8 * font,
             y: y(point.y) + (isBelow ? 1.1 : -1.1) * font,

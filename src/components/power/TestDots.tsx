@@ -19,9 +19,9 @@ export function TestDots({ room }: { room: number }): ReactNode {
   if (latest.length === 0)
     return (
       <Labels
-        halo
         labels={[
           {
+            halo: true,
             text: 'Tap Simulate tests to run 100',
             x: (left + right) / 2,
             y: ceiling + room / 2 - 2,

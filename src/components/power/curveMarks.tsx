@@ -131,6 +131,7 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
     return {
       text,
       tone,
+      halo: true,
       x: x(at) + side * 0.7 * font,
       y: y(normalDensity(at, normal)) - 0.3 * font,
       anchor: anchorFor(side),
@@ -154,7 +155,6 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
 
   return (
     <Labels
-      halo
       labels={[
         ...cutoffLabels,
         ...(shown.alpha ? alphaLabels : []),

@@ -13,8 +13,7 @@ export function ParameterRule({ at, symbol }: { at: number; symbol?: string }): 
       <VerticalRule testID="mark-parameter" at={at} tone="text" width={1.3} dashed />
       {symbol && (
         <Labels
-          halo
-          labels={[{ text: symbol, x: x(at) + 0.5 * font, y: top + 0.4 * font, anchor: 'start' }]}
+          labels={[{ halo: true, text: symbol, x: x(at) + 0.5 * font, y: top + 0.4 * font, anchor: 'start' }]}
         />
       )}
     </>

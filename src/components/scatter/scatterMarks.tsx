@@ -146,7 +146,7 @@ export function Selection({ point, diameter, phase }: SelectionProps): ReactNode
         tone={isHeld ? 'red' : 'text'}
         width={isHeld ? 3 : 2}
       />
-      {phase && <Labels halo labels={[{ text, ...place, tone: isHeld ? 'redText' : 'text' }]} />}
+      {phase && <Labels labels={[{ halo: true, text, ...place, tone: isHeld ? 'redText' : 'text' }]} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
+/** @jsxImportSource react */
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TARGET_SIZE } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
@@ -14,6 +15,8 @@ export interface Figure {
   tone?: Tone;
 }
 
+const styles = StyleSheet.create({ column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' } });
+
 const FigureColumn = memo(function FigureColumn({
   name,
   label,
@@ -24,7 +27,7 @@ const FigureColumn = memo(function FigureColumn({
   const { isCompact } = useLayout();
   const size = isCompact ? Math.min(20, room / 3.5) : 27;
   return (
-    <View className="flex-1 items-center justify-end">
+    <View style={styles.column}>
       <Txt
         testID={`stat-${name}`}
         variant="strong"
@@ -50,7 +53,9 @@ export function Figures({ figures }: { figures: (Figure | false)[] }): ReactNode
   const backButton = arrangement === 'short' ? TARGET_SIZE - 6 : 0;
   const room = ((stageWidth - backButton) / shown.length - 6) / scale;
   return (
-    <View className="flex-row" style={{ marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}>
+    <View
+      style={{ flexDirection: 'row', marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}
+    >
       {shown.map((figure) => (
         <FigureColumn key={figure.name} {...figure} room={room} />
       ))}

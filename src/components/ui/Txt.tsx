@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-// Text is redrawn at every step of a drag and takes no classes, so it skips NativeWind's wrapper.
+
 import type { ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
