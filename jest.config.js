@@ -26,6 +26,8 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
+      // Looking up a global through Jest's sandbox is slow, and the simulations do it millions of times.
+      sandboxInjectedGlobals: ['Math', 'Number'],
       testMatch: ['<rootDir>/tests/**/*.test.ts'],
       transformIgnorePatterns: shared.transformIgnorePatterns,
       moduleNameMapper: shared.moduleNameMapper,

@@ -1,4 +1,4 @@
-export const LONGEST_NAME = 40;
+const LONGEST_NAME = 40;
 
 /** Why a trimmed name cannot be used, if it cannot. */
 export function nameProblem(name: string): string | undefined {

@@ -17,7 +17,7 @@ import { KINDS, MEAN, numberIn, PROPORTION, SAMPLE_SIZE, SIGMA } from './paramet
 
 export const ALPHAS = [0.01, 0.05, 0.1] as const;
 export const TARGET_POWER = 0.8;
-export const TESTS_PER_TAP = 100;
+const TESTS_PER_TAP = 100;
 
 export const powerParamsSchema = v.object({
   kind: v.picklist(KINDS),

@@ -6,7 +6,7 @@ import { COORDINATE } from './parameters';
 
 export const MOST_POINTS = 200;
 export const CANVAS: Span = [COORDINATE.min, COORDINATE.max];
-export const GRID_STEP = 10;
+const GRID_STEP = 10;
 const SNAP_DISTANCE = 2;
 const UNDO_DEPTH = 500;
 

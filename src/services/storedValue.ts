@@ -6,7 +6,7 @@ export interface KeyValueStore {
 export type StorageKey = 'plots' | 'presets' | 'guesses' | 'settings';
 
 // Android cannot read back a value over 2 MB, and gives all of an app's values 6 MB together.
-export const BYTE_LIMITS: Record<StorageKey, number> = {
+const BYTE_LIMITS: Record<StorageKey, number> = {
   plots: 1_900_000,
   guesses: 1_900_000,
   presets: 300_000,

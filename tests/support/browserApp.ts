@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 /** Drives the web build as a person with a touchscreen would. */
-export async function driveApp(page) {
+async function driveApp(page) {
   const cdp = await page.context().newCDPSession(page);
   // Playwright's touchscreen only taps, so holds and drags go through the DevTools protocol.
   const touch = (type, point) =>

@@ -23,12 +23,12 @@ function useRowWeights(): { bar: number; dot: number } {
 }
 
 export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: boolean }): ReactNode {
-  const { x, left, right, weight } = useFrame();
+  const { x, left, right, width, weight } = useFrame();
   const y = useYScale();
   const { bar, dot } = useRowWeights();
   const tone = isMiss ? 'red' : 'purple';
   const [low, high] = x.span;
-  const size = px(clamp(0.7 * dot, 2.2, 5.5) * weight);
+  const size = px(clamp(0.7 * dot, 2.2, 4.5) * weight);
 
   const arrow = (tip: number, row: IntervalRow, direction: number): string =>
     `M${px(tip - direction * size)} ${px(y(row.y) - size)}l${direction * size} ${size}l${-direction * size} ${size}`;
@@ -39,7 +39,8 @@ export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: bo
   // A miss has a cross at its far end, so that it is not told by colour alone.
   const cross = (row: IntervalRow): string => {
     const gap = row.margin > 0 ? 2.4 * size : 0;
-    const centre = row.outcome === 'low' ? Math.max(left, x(row.lo)) - gap : Math.min(right, x(row.hi)) + gap;
+    const farEnd = row.outcome === 'low' ? Math.max(left, x(row.lo)) - gap : Math.min(right, x(row.hi)) + gap;
+    const centre = clamp(farEnd, size + 1, width - size - 1);
     const middle = y(row.y);
     return (
       lineBetween(centre - size, middle - size, centre + size, middle + size) +

@@ -31,7 +31,7 @@ export function rowPitch(stacked: readonly Position[], diameter: number, room: n
 
 /** A dot plot standing on `floor`, with smaller dots for larger samples. */
 export function dotStrip(xs: readonly number[], floor: number, room: number, weight: number): DotLayout {
-  const diameter = clamp(Math.min(room / 3, (46 * weight) / Math.sqrt(xs.length)), 3, 10 * weight);
+  const diameter = clamp(Math.min(room / 5, (46 * weight) / Math.sqrt(xs.length)), 3.5, 10 * weight);
   const stacked = stackInColumns(xs, diameter + 0.5);
   const pitch = rowPitch(stacked, diameter, room);
   return {

@@ -116,7 +116,7 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
     const [full, brief] =
       side < 0 ? [`← Reject H₀ below ${value}`, `← ${value}`] : [`Reject H₀ above ${value} →`, `${value} →`];
     const room =
-      sides.length === 1 ? right - left : side < 0 ? x(underNull.mean) - left : right - x(underNull.mean);
+      sides.length === 1 ? right - left : Math.min(x(underNull.mean) - left, right - x(underNull.mean));
     const start = side * Math.max(side * x(cutoff) - 2 * font, side * x(underNull.mean) + 0.4 * font);
     return {
       text: textWidth(full, font) < room - font ? full : brief,
@@ -148,6 +148,7 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
   const alphaLabels = sides.map(({ cutoff, side }): Label => ({
     text: sides.length > 1 ? 'α/2' : 'α',
     tone: 'redText',
+    halo: hasEffect && side === truthSide,
     x: x(cutoff) + side * clamp(0.4 * (x(underNull.mean + underNull.sd) - x(underNull.mean)), 3, 3 * font),
     y: y(normalDensity(cutoff + side * 0.4 * underNull.sd, underNull)) - 0.8 * font,
     anchor: anchorFor(side),
