@@ -12,5 +12,5 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'dot',
   use: { baseURL, launchOptions, hasTouch: true, viewport: { width: 390, height: 844 } },
-  webServer: { command: 'npm run serve', url: baseURL, reuseExistingServer: !process.env.CI },
+  webServer: { command: 'npm run serve', url: baseURL },
 });

@@ -4,7 +4,15 @@ import type { ScatterSetup } from '@/models/scatter';
 import type { Point } from '@/stats/regression';
 
 import type { ModuleId, ModuleSetups } from './modules';
-import { ANSCOMBE, BLOCK_AND_OUTLIER, CURVE, GENTOO, TREND_AND_OUTLIER, VALLEY } from './pointSets';
+import {
+  ANSCOMBE,
+  BLOCK_AND_OUTLIER,
+  CURVE,
+  GENTOO,
+  GENTOO_IN_OTHER_UNITS,
+  TREND_AND_OUTLIER,
+  VALLEY,
+} from './pointSets';
 import { DEFAULT_MEANS, DEFAULT_PROPORTIONS, type SamplingParams } from './populations';
 
 /** A built-in preset: a set-up, with a question to predict before running it. */
@@ -120,18 +128,18 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       title: 'Gentoo penguins',
       question:
         'Flipper length (x) and body mass (y) of 123 real penguins, rescaled to fit. Would r differ in millimetres and grams?',
-      steps: 'Compare how many points push r up with how many push it down.',
-      answer: 'No: r has no units, so it is 0.70 on either scale.',
-      setups: [cloud(GENTOO.points)],
+      steps: 'Switch to Set 2, which uses other units.',
+      answer: 'No: the slope changes, but r has no units, so it stays at 0.70.',
+      setups: [GENTOO.points, GENTOO_IN_OTHER_UNITS].map(cloud),
     },
   ],
   regression: [
     {
       id: 'flip-the-line',
       title: 'Can one point flip the line?',
-      question: 'Seven points climb, but the line falls. Which point has the most pull?',
-      steps: 'Drag the lone point up and down, then try one in the middle.',
-      answer: 'The one far out in x does: without it the slope goes from −0.18 to 0.93.',
+      question: 'Seven points climb, but the line falls. What will the slope be without the lone point?',
+      steps: 'Tap the lone point. Then drag it up and down, and try one in the middle.',
+      answer: 'It flips from −0.18 to 0.93, because a point far out in x has the most pull.',
       setups: [fitted(TREND_AND_OUTLIER)],
     },
     {
@@ -146,7 +154,7 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       id: 'anscombe',
       title: 'Anscombe’s four sets',
       question:
-        'F. J. Anscombe (1973) made four sets with the same line and r, shown here times 5. Will they look alike?',
+        'F. J. Anscombe (1973) made four sets with the same line and r (x and y are scaled here). Will they look alike?',
       steps: 'Switch between the sets and watch the figures.',
       answer:
         'All have r = 0.82 and slope 0.50, yet the line suits only the first, so always plot your data.',
@@ -193,9 +201,10 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
     {
       id: 'even-odds',
       title: 'A study with even odds',
-      question: 'A course really lifts scores from 100 to 105. Will a study of 25 students notice?',
+      question:
+        'A course really lifts scores from 100 to 105. A study of 25 students has even odds of noticing. Would about twice as many be sure to?',
       steps: 'Tap Simulate tests, change n to 56, and simulate again.',
-      answer: 'It is a coin toss, with power 0.51, and it takes 56 students to reach 0.80.',
+      answer: 'No: power rises from 0.51, but even with 56 students it is only 0.80.',
       setups: [DEFAULT_POWER],
     },
     {
@@ -209,9 +218,10 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
     {
       id: 'biased-coin',
       title: 'Is the coin biased?',
-      question: 'A coin lands heads 60% of the time. Will 50 tosses expose it?',
+      question:
+        'A coin lands heads 60% of the time. 50 tosses seldom expose it. How many would usually be enough?',
       steps: 'Tap Simulate tests, then open Power by n.',
-      answer: 'Usually not: only 34% of such tests reject H₀, and power 0.80 takes about 194 tosses.',
+      answer: 'Only 34% of these tests reject H₀, and power 0.80 takes about 194 tosses.',
       setups: [{ ...DEFAULT_POWER, kind: 'prop', n: 50, alt: '!=' }],
     },
   ],

@@ -1,5 +1,7 @@
 import type { Point } from '@/stats/regression';
 
+import { roundTo } from '@/utils/numbers';
+
 import gentoo from './gentoo.json';
 
 const zip = (xs: number[], ys: number[]): Point[] => xs.map((x, i) => ({ x, y: ys[i] }));
@@ -15,6 +17,7 @@ export const BLOCK_AND_OUTLIER = zip(
 export const TREND_AND_OUTLIER = zip([10, 15, 20, 25, 30, 35, 40, 95], [20, 30, 25, 35, 45, 40, 50, 10]);
 
 export const GENTOO = gentoo;
+export const GENTOO_IN_OTHER_UNITS = gentoo.points.map(({ x, y }) => ({ x: roundTo(25 + x / 2, 2), y }));
 
 const ANSCOMBE_XS = [50, 40, 65, 45, 55, 70, 30, 20, 60, 35, 25];
 

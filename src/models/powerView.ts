@@ -1,5 +1,5 @@
 import { formatPercent, formatPlain, formatProbability } from '@/utils/format';
-import { isWithin, joinSpans, roundStep, spanAround, type Span } from '@/utils/numbers';
+import { isWithin, joinSpans, roundStep, roundTo, spanAround, type Span } from '@/utils/numbers';
 import { linearTrack, type SliderTrack } from '@/utils/sliderTrack';
 
 import { failedConditions } from './conditions';
@@ -49,19 +49,27 @@ export function describeNeededN({ situation, neededN }: TestAnalysis): string {
     : `No n up to ${SAMPLE_SIZE.max} reaches power ${target}`;
 }
 
+function describeShare(rate: number, decimals: number): string {
+  const shown = roundTo(rate, decimals);
+  return shown === 0
+    ? 'almost no samples'
+    : shown === 1
+      ? 'almost all samples'
+      : `${formatPercent(rate, decimals)} of samples`;
+}
+
 export function describeResult(
   { situation, underNull, underTruth, exactRate, canReject, params }: TestAnalysis,
   decimals: number,
 ): string {
-  // Arithmetic can round a tail to 0 or 1, but a test that can reject is never certain either way.
-  const share = formatPercent(Math.min(1 - 1e-12, Math.max(1e-12, exactRate)), decimals);
+  const share = describeShare(exactRate, decimals);
   const truth = formatPlain(underTruth.mean);
+  const caveat = params.kind === 'prop' ? ' The curves only approximate this, as p̂ moves in steps.' : '';
   if (!canReject) return `No sample of ${params.n} can reject H₀: the cut-off lies beyond every possible p̂.`;
-  if (situation === 'null-true')
-    return `H₀ is true, so each rejection is a false alarm: ${share} of samples raise one.`;
+  if (situation === 'null-true') return `H₀ is true, and ${share} raise a false alarm.${caveat}`;
   if (situation === 'wrong-side') {
     const side = params.alt === '>' ? 'below' : 'above';
-    return `The test looks the other way: ${truth} is ${side} ${formatPlain(underNull.mean)}, so only ${share} of samples reject H₀.`;
+    return `The test looks the other way: ${truth} is ${side} ${formatPlain(underNull.mean)}, so ${share} reject H₀.`;
   }
-  return `If the truth is ${truth}, the test detects it in ${share} of samples and misses it in the rest.`;
+  return `If the truth is ${truth}, the test detects it in ${share}.${caveat}`;
 }

@@ -33,7 +33,7 @@ export function fullAxis({ population, bins, theory }: SamplingPlan): Span {
 }
 
 /** A window on the means. It leaves room for a long tail from the start, and widens rather than hide a bar. */
-export function zoomAxis({ plan, counts }: SamplingRun): Span {
+function windowOn({ plan, counts }: SamplingRun): Span {
   const { theory, bins } = plan;
   const reach = (skew: number): number => theory.sd * (4.2 + 1.6 * Math.max(0, skew));
   const likely: Span = [
@@ -45,6 +45,19 @@ export function zoomAxis({ plan, counts }: SamplingRun): Span {
     ? [binEdge(bins, filled[0]), binEdge(bins, filled[filled.length - 1] + 1)]
     : likely;
   return joinSpans(likely, drawn, spanAround(theory.mean, CURVE_REACH * theory.sd));
+}
+
+/** The window also takes in an earlier run, as far as it can while still spreading out the current one. */
+export function zoomAxis(run: SamplingRun, earlier?: SamplingRun): Span {
+  const own = windowOn(run);
+  if (!earlier || isRescaled(earlier.plan, run.plan)) return own;
+  const spare = 1.5 * (own[1] - own[0]);
+  const { bins, theory } = earlier.plan;
+  const [low, high] = spanAround(theory.mean, 2.5 * theory.sd);
+  return joinSpans(own, [
+    Math.max(low, bins.start, own[0] - spare),
+    Math.min(high, binEdge(bins, bins.count), own[1] + spare),
+  ]);
 }
 
 function theorySamples({ moments }: SamplingRun): number {

@@ -131,7 +131,7 @@ export function describeFit(fit: Fit): string {
   if (fit.kind === 'constant-x') return 'x never varies, so r and the line are undefined';
   if (fit.kind === 'constant-y') return 'y never varies, so r is undefined';
   const size = Math.abs(fit.r);
-  if (size < 0.1) return 'Almost no linear relationship';
+  if (size < 0.1) return size < 1e-12 ? 'No linear correlation' : 'Almost no linear correlation';
   const strength = size > 1 - 1e-12 ? 'Perfect' : size >= 0.7 ? 'Strong' : size >= 0.4 ? 'Moderate' : 'Weak';
-  return `${strength} ${fit.r > 0 ? 'positive' : 'negative'} linear relationship`;
+  return `${strength} ${fit.r > 0 ? 'positive' : 'negative'} correlation`;
 }

@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, useStore } from 'zustand';
 
 import { LESSONS } from '@/config/lessons';
 import { isScatterModule, type ModuleId } from '@/config/modules';
@@ -33,4 +33,8 @@ export function openLesson(module: ModuleId, index: number, setupIndex = 0): voi
 
 export function showAnswer(module: ModuleId, lesson: OpenLesson): void {
   lessonStore.setState({ [module]: { ...lesson, isAnswerShown: true } });
+}
+
+export function useIsAnswerHidden(module: ModuleId): boolean {
+  return useStore(lessonStore, ({ [module]: lesson }) => typeof lesson === 'object' && !lesson.isAnswerShown);
 }

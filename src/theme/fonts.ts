@@ -14,5 +14,6 @@ export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Poppins_600Semi
 /** An estimate for Inter that errs wide, for placing labels before they are drawn. */
 export function textWidth(text: string, fontSize: number): number {
   const narrow = text.match(/[ .,:·iljtfr]/g)?.length ?? 0;
-  return fontSize * (0.66 * text.length - 0.33 * narrow);
+  const wide = text.match(/[%m—←→]/g)?.length ?? 0;
+  return fontSize * (0.66 * text.length + 0.33 * (wide - narrow));
 }

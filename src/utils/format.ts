@@ -66,3 +66,8 @@ export function formatDate(iso: string): string {
   dateFormat ??= new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
   return dateFormat.format(new Date(iso));
 }
+
+/** Stops a line from breaking round a sign, as in "n = 200". */
+export function keepTogether(text: string): string {
+  return text.replace(/ ([=<>≠]) /g, '\u00a0$1\u00a0');
+}

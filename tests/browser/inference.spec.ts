@@ -88,6 +88,18 @@ test('the axis holds still during a drag, and finds a lost curve on release', as
   await expect.poll(cutoff).not.toBe(before);
 });
 
+test('a scroll that starts on a slider changes nothing, and a tap on it does', async ({ app, page }) => {
+  await app.open('/coverage');
+  await app.tap('action-simulate-100');
+  const from = await app.within('slider-n', 0.85);
+  await app.drag(from, { x: from.x, y: from.y - 60 });
+  await expect(app.get('field-n')).toHaveValue('30');
+  await app.expectStats({ count: '100' });
+  const to = await app.within('slider-n', 0.02);
+  await page.touchscreen.tap(to.x, to.y);
+  await expect(app.get('field-n')).toHaveValue('2');
+});
+
 test('typed numbers are read as people write them, or explained', async ({ app }) => {
   await app.open('/power');
   for (const [text, kept, problem] of [

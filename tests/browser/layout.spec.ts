@@ -1,4 +1,9 @@
+import { LESSONS } from '@/config/lessons';
+import { MODULES } from '@/config/modules';
+
 import { expect, test } from '../support/browserApp';
+
+const overflow = (app) => app.get('controls').evaluate((column) => column.scrollHeight - column.clientHeight);
 
 const SIZES = [
   [360, 640],
@@ -34,14 +39,22 @@ for (const [width, height] of SIZES) {
       await expect(app.get(`action-${pinned}`), path).toBeInViewport({ ratio: 0.99 });
       expect((await app.get(`plot-${plot}`).boundingBox()).height, path).toBeGreaterThanOrEqual(90);
       if (width > height && height >= 768) {
-        expect(
-          await app.get('controls').evaluate((column) => column.scrollHeight - column.clientHeight),
-          `${path} scrolls`,
-        ).toBe(0);
+        expect(await overflow(app), `${path} scrolls`).toBe(0);
       }
     }
   });
 }
+
+test('no lesson makes the controls scroll at 1024×768', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  for (const [module, lessons] of Object.entries(LESSONS)) {
+    await app.open(`/${MODULES[module].path}`);
+    for (const { id } of lessons) {
+      await app.tap('action-presets', `choice-preset-${id}`, 'action-answer');
+      expect(await overflow(app), id).toBe(0);
+    }
+  }
+});
 
 test('Home is a 3×2 grid in landscape, and the browser’s Back returns to it', async ({ app, page }) => {
   await page.setViewportSize({ width: 844, height: 390 });

@@ -72,8 +72,8 @@ test.each([
   ['gentoo', ({ points }) => `${points.length} real penguins, rescaled`],
   ['wrong-model', (s) => `r is ${two(fitOf(s).r)}`],
   ['not-95', ({ n, p }) => `p = ${p}, many samples of ${n}`],
-  ['even-odds', ({ mu0, muTrue, n }) => `from ${mu0} to ${muTrue}. Will a study of ${n}`],
-  ['biased-coin', ({ pTrue, n }) => `${100 * pTrue}% of the time. Will ${n} tosses`],
+  ['even-odds', ({ mu0, muTrue, n }) => `from ${mu0} to ${muTrue}. A study of ${n}`],
+  ['biased-coin', ({ pTrue, n }) => `${100 * pTrue}% of the time. ${n} tosses`],
 ])('the question of %s describes its set-up', (id, phrase) => {
   expect(lesson(id).question).toContain(phrase(lesson(id).setups[0]));
 });

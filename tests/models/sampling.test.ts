@@ -87,6 +87,12 @@ describe('theory beside the bars', () => {
     expect(Math.max(fullAxis(run.plan)[0], zoomAxis(run)[0])).toBeLessThan(-0.09);
   });
 
+  test('the zoomed window keeps the bulk of the last run in view', () => {
+    const [low, high] = zoomAxis(startRun(binaryPopulation(0.05), 200), drawn(binaryPopulation(0.05), 20, 1));
+    expect(low).toBeCloseTo(-0.025, 9);
+    expect(high).toBeGreaterThan(0.15);
+  });
+
   test('a larger n narrows the means on the same axis', () => {
     const [small, large] = [5, 30].map((n) => startRun(rainfall, n).plan);
     expect(fullAxis(large)).toEqual(fullAxis(small));

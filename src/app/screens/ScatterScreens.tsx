@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { CorrelationCard, RegressionCard } from '@/components/scatter/ScatterCards';
-import { HandleFields, ScatterButtons, ScatterControls } from '@/components/scatter/ScatterControls';
+import {
+  HandleFields,
+  ScatterButtons,
+  ScatterControls,
+  useEditorLeads,
+} from '@/components/scatter/ScatterControls';
 import { ScatterFigures } from '@/components/scatter/ScatterFigures';
 import { ModuleShell } from '@/components/shell/ModuleShell';
 import { useRoutes } from '@/components/shell/useRoutes';
@@ -16,7 +21,12 @@ export function CorrelationScreen(): ReactNode {
     </>
   );
   return (
-    <ModuleShell module="correlation" controls={controls} runButtons={<ScatterButtons />}>
+    <ModuleShell
+      module="correlation"
+      controlsLead={useEditorLeads()}
+      controls={controls}
+      runButtons={<ScatterButtons />}
+    >
       <ScatterFigures />
       <CorrelationCard />
     </ModuleShell>
@@ -31,7 +41,12 @@ export function RegressionScreen(): ReactNode {
     </>
   );
   return (
-    <ModuleShell module="regression" controls={controls} runButtons={<ScatterButtons />}>
+    <ModuleShell
+      module="regression"
+      controlsLead={useEditorLeads()}
+      controls={controls}
+      runButtons={<ScatterButtons />}
+    >
       <ScatterFigures />
       <RegressionCard />
     </ModuleShell>

@@ -69,9 +69,9 @@ export function CoverageCard(): ReactNode {
         <Legend
           lines={2}
           entries={[
-            { label: 'Captured so far', tone: 'purple', swatch: 'line' },
+            { label: 'Captured, by number of intervals', tone: 'purple', swatch: 'line' },
             { label: 'Long run, with 95% chance band', tone: 'teal' },
-            { label: 'Nominal (dashed)', tone: 'text', swatch: 'line' },
+            { label: 'Nominal', tone: 'text', swatch: 'dash' },
           ]}
         />
       )}

@@ -93,7 +93,7 @@ export function IntervalStack({ size: { width, height } }: { size: Size }): Reac
         x={axis}
         y={[rowCount, 0]}
         touch={TOUCH}
-        hint={total === 0 ? 'Tap Simulate 1 to make an interval' : undefined}
+        hint={total === 0 ? 'Tap a Simulate button to make intervals' : undefined}
       >
         <XAxis />
         {inspected !== undefined && (

@@ -54,7 +54,7 @@ export function RunningCoverage({ size }: { size: Size }): ReactNode {
       hint={run.total === 0 ? 'Tap Simulate 100 to start the trace' : undefined}
     >
       <YAxis format={formatTick} />
-      <XAxis unit="intervals" />
+      <XAxis />
       <Polygon testID="mark-band" points={band} tone="teal" opacity={0.18} />
       <HorizontalRule at={exact} tone="teal" width={2} />
       <HorizontalRule at={level} tone="text" width={1.2} dashed />

@@ -16,6 +16,7 @@ export interface Label {
   y: number;
   anchor?: 'start' | 'middle' | 'end';
   tone?: Tone;
+  size?: number;
   /** A rim of the page's colour, which keeps the label readable where a line crosses it. */
   halo?: boolean;
 }
@@ -27,7 +28,7 @@ function placeLabels(labels: Label[], { width, height, bottom, font }: Frame): L
   const row = 1.25 * font;
   const taken: { left: number; right: number; y: number }[] = [];
   return labels.map((label) => {
-    const length = textWidth(label.text, font);
+    const length = textWidth(label.text, label.size ?? font);
     const offset = length * ANCHOR_SHARE[label.anchor ?? 'middle'];
     const left = clamp(label.x - offset, 0, width - length);
     const isFree = (y: number): boolean =>
@@ -54,12 +55,13 @@ export function Labels({ labels }: { labels: (Label | false | undefined)[] }): R
     frame,
   );
   if (placed.length === 0) return null;
-  const lettering = ({ text, x, y, anchor }: Label, index: number, fill?: string): ReactNode => (
+  const lettering = ({ text, x, y, anchor, size }: Label, index: number, fill?: string): ReactNode => (
     <Lettering
       key={index}
       text={text}
       x={Math.round(x)}
-      y={Math.round(y + 0.35 * frame.font)}
+      y={Math.round(y + 0.35 * (size ?? frame.font))}
+      size={size}
       anchor={anchor}
       fill={fill}
     />

@@ -12,6 +12,7 @@ const SWATCHES = {
   frame: { width: 10, height: 10, radius: 2.5, isFilled: false },
   dot: { width: 10, height: 10, radius: 5, isFilled: true },
   ring: { width: 10, height: 10, radius: 5, isFilled: false },
+  dash: { width: 6, height: 2, radius: 0, isFilled: true },
   line: { width: 14, height: 3, radius: 1.5, isFilled: true },
 };
 

@@ -21,13 +21,12 @@ function roundTicks(span: Span, count: number): number[] {
   return scaleLinear().domain(span).ticks(count);
 }
 
-/** Tick labels that clear each other and the unit: every one, or every second, third and so on. */
+/** Tick labels that clear each other: every one, or every second, third and so on. */
 function fitLabels(
   ticks: readonly number[],
   format: (value: number) => string,
   { x, width, font }: Frame,
-  unitWidth: number,
-): { text: string; x: number }[] {
+): { text: string; x: number; half: number }[] {
   const labels = ticks.map((tick) => {
     const text = format(tick);
     const half = textWidth(text, font) / 2;
@@ -40,9 +39,7 @@ function fitLabels(
   });
   const widest = 2 * Math.max(...labels.map(({ half }) => half)) + 0.6 * font;
   const stride = ticks.length > 1 ? Math.ceil(widest / (x(ticks[1]) - x(ticks[0]))) : 1;
-  return labels.filter(
-    (label, index) => index % stride === 0 && label.isNearTick && label.x + label.half <= width - unitWidth,
-  );
+  return labels.filter((label, index) => index % stride === 0 && label.isNearTick);
 }
 
 /** The baseline and vertical grid lines. `bare` leaves the labels to a plot below that shares the axis. */
@@ -56,6 +53,9 @@ export function XAxis({
   const { x, left, right, top, bottom, font, width } = frame;
   const palette = usePalette();
   const values = ticks ?? roundTicks(x.span, clamp((right - left) / (5 * font), 3, 8));
+  const labels = bare ? [] : fitLabels(values, format, frame);
+  // A unit never displaces a tick, so the plot's legend must name it too.
+  const hasRoom = unit && labels.every((label) => label.x + label.half <= width - textWidth(unit, font));
   const baseline = bottom + 1.25 * font;
   return (
     <>
@@ -63,12 +63,10 @@ export function XAxis({
       <Stroke tone="outline" d={lineBetween(left, bottom, right, bottom)} />
       {!bare && (
         <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={font}>
-          {fitLabels(values, format, frame, unit ? textWidth(unit, font) + 0.3 * font : 0).map(
-            (label, index) => (
-              <Lettering key={index} text={label.text} x={label.x} y={baseline} />
-            ),
-          )}
-          {unit && <Lettering text={unit} x={width - 1} y={baseline} anchor="end" />}
+          {labels.map((label, index) => (
+            <Lettering key={index} text={label.text} x={label.x} y={baseline} />
+          ))}
+          {hasRoom && <Lettering text={unit} x={width - 1} y={baseline} anchor="end" />}
         </G>
       )}
     </>

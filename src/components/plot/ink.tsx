@@ -98,6 +98,7 @@ interface LetteringProps {
   y: number;
   anchor?: 'start' | 'middle' | 'end';
   fill?: string;
+  size?: number;
 }
 
 /** One line of text, in the font of the group round it. It is redrawn only when it changes. */
@@ -107,9 +108,10 @@ export const Lettering = memo(function Lettering({
   y,
   anchor = 'middle',
   fill,
+  size,
 }: LetteringProps): ReactNode {
   return (
-    <Text x={x} y={y} textAnchor={anchor} {...(fill && { fill })}>
+    <Text x={x} y={y} textAnchor={anchor} {...(fill && { fill })} {...(size && { fontSize: size })}>
       {text}
     </Text>
   );

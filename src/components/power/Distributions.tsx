@@ -19,6 +19,7 @@ export function Distributions({ size }: { size: Size }): ReactNode {
   const analysis = useStore(powerStore, (state) => state.analysis);
   const axis = useStore(powerStore, (state) => state.axis);
   const shown = useStore(powerStore, (state) => state.shown);
+  const hasTests = useStore(powerStore, ({ tally }) => tally.total > 0);
   const { plotFont } = useLayout();
   const decimals = useDecimals();
   const footer = Math.round(0.22 * size.height);
@@ -39,7 +40,7 @@ export function Distributions({ size }: { size: Size }): ReactNode {
       y={[0, peak / (1 - headroom)]}
     >
       <XAxis />
-      <TestCurves analysis={analysis} shown={shown} footer={footer} />
+      <TestCurves analysis={analysis} shown={shown} footer={hasTests ? footer : 0} />
       <CurveLabels analysis={analysis} shown={shown} />
       <TestDots room={footer} />
     </Plot>

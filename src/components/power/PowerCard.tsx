@@ -11,11 +11,12 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';
 import { describeNeededN, describeResult } from '@/models/powerView';
 import { chanceRange } from '@/stats/binomial';
+import { useIsAnswerHidden } from '@/stores/lessons';
 import { powerStore, toggleArea, type Area } from '@/stores/power';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
 import type { Hue } from '@/theme/palette';
-import { formatCount, formatFixed } from '@/utils/format';
+import { formatCount } from '@/utils/format';
 
 import { Distributions } from './Distributions';
 import { PowerCurve } from './PowerCurve';
@@ -32,14 +33,15 @@ const AREAS: { area: Area; hue: Hue; name: string; meaning: string }[] = [
   { area: 'power', hue: 'purple', name: 'Power', meaning: 'Power: effect found' },
 ];
 
+/** While a lesson waits for a prediction, the sentences that would answer it are held back. */
+function useIsPredicting(): boolean {
+  const hasNoTests = useStore(powerStore, ({ tally }) => tally.total === 0);
+  return useIsAnswerHidden('errors') && hasNoTests;
+}
+
 function Heading({ title, width }: { title: string; width: number }): ReactNode {
-  return (
-    <PlotHeading
-      title={title}
-      width={width}
-      detail={useStore(powerStore, ({ analysis }) => describeNeededN(analysis))}
-    />
-  );
+  const neededN = useStore(powerStore, ({ analysis }) => describeNeededN(analysis));
+  return <PlotHeading title={title} width={width} detail={useIsPredicting() ? '' : neededN} />;
 }
 
 function CurrentView({ size: { width, height } }: { size: Size }): ReactNode {
@@ -68,27 +70,20 @@ function CurrentView({ size: { width, height } }: { size: Size }): ReactNode {
 
 function Tally(): ReactNode {
   const { total, rejected } = useStore(powerStore, ({ tally }) => tally);
-  const exactRate = useStore(powerStore, ({ analysis, tally }) =>
-    tally.total > 0 ? analysis.exactRate : undefined,
-  );
-  const decimals = useDecimals();
-  const allowed =
-    exactRate === undefined
-      ? ''
-      : ` · chance allows ${chanceRange(total, exactRate)
-          .map((rate) => formatFixed(rate, total > 100 ? decimals : 2))
-          .join(' to ')}`;
-  useAnnouncement(
-    total > 0 ? `Rejected ${formatCount(rejected)} of ${formatCount(total)} tests${allowed}` : undefined,
-  );
+  const exactRate = useStore(powerStore, ({ analysis, tally }) => (tally.total > 0 ? analysis.exactRate : 0));
   const size = useLayout().isCompact ? 11.5 : 13;
+  const [low, high] = total > 0 ? chanceRange(total, exactRate).map((rate) => formatCount(rate * total)) : [];
+  const outcome =
+    total > 0
+      ? `: ${formatCount(rejected)} rejected · chance usually gives ${low} to ${high}`
+      : ' run so far';
+  useAnnouncement(total > 0 ? `${formatCount(total)} tests${outcome}` : undefined);
   return (
     <Txt testID="test-tally" variant="caption" size={size} centred tight style={{ marginTop: 4 }}>
-      {`Rejected ${formatCount(rejected)} of `}
       <Txt testID="stat-count" variant="caption" size={size} tight>
         {formatCount(total)}
       </Txt>
-      {allowed || ' tests'}
+      {` tests${outcome}`}
     </Txt>
   );
 }
@@ -97,10 +92,11 @@ function Sentence(): ReactNode {
   const decimals = useDecimals();
   const { isCompact, plotFont } = useLayout();
   const sentence = useStore(powerStore, ({ analysis }) => describeResult(analysis, decimals));
+  const isPredicting = useIsPredicting();
   return (
     <View className="justify-center" style={{ minHeight: (isCompact ? 2.9 : 2.2) * plotFont }}>
       <Txt testID="note-result" size={isCompact ? 12 : 14} centred tight>
-        {sentence}
+        {isPredicting ? 'Make your prediction, then tap Simulate tests.' : sentence}
       </Txt>
     </View>
   );

@@ -12,11 +12,12 @@ import { Note } from '@/components/ui/Note';
 import { NumberControl } from '@/components/ui/NumberControl';
 import { FieldRow } from '@/components/ui/NumberFields';
 import { Segmented } from '@/components/ui/Segmented';
-import { Txt } from '@/components/ui/Txt';
+
 import { MEAN, PROPORTION } from '@/models/parameters';
 import { ALPHAS, type PowerParams } from '@/models/power';
 import { powerConditions, trueMeanTrack } from '@/models/powerView';
 import { changePower, powerStore, resetTests, runTests, slidePower } from '@/stores/power';
+import { useLayout } from '@/theme/layout';
 import { formatFixed } from '@/utils/format';
 
 const ALPHA_OPTIONS = ALPHAS.map((value) => ({ value, label: formatFixed(value, 2) }));
@@ -52,7 +53,7 @@ function MeanParameters(): ReactNode {
   return (
     <>
       <FieldRow
-        title="H₀"
+        title="Under H₀"
         fields={[
           { name: 'null', label: 'Mean under H₀, μ₀', symbol: 'μ₀', range: MEAN, ...mu0 },
           sigmaField(sigma.value, sigma.onChange),
@@ -76,7 +77,7 @@ function ProportionParameters(): ReactNode {
   return (
     <>
       <FieldRow
-        title="H₀"
+        title="Under H₀"
         fields={[{ name: 'null', label: 'Proportion under H₀, p₀', symbol: 'p₀', range: PROPORTION, ...p0 }]}
       />
       <ProportionControl name="true" {...pTrue} />
@@ -89,12 +90,16 @@ export function PowerControls(): ReactNode {
   const n = useParam('n');
   const alt = useParam('alt');
   const alpha = useParam('alpha');
+  // Where the controls scroll, the one that most lessons ask for leads them.
+  const isScrolling = useLayout().arrangement !== 'landscape';
+  const sampleSize = <SampleSizeControl {...n} />;
   const symbol = kind.value === 'mean' ? 'μ' : 'p';
   return (
     <>
+      {isScrolling && sampleSize}
       <KindControl {...kind} />
       {kind.value === 'mean' ? <MeanParameters /> : <ProportionParameters />}
-      <SampleSizeControl {...n} />
+      {!isScrolling && sampleSize}
       <Segmented
         name="alt"
         label="Alternative"
@@ -107,11 +112,6 @@ export function PowerControls(): ReactNode {
         {...alt}
       />
       <Segmented name="alpha" label="Significance level α" symbol="α" options={ALPHA_OPTIONS} {...alpha} />
-      {kind.value === 'prop' && (
-        <Txt testID="note-exact" variant="caption">
-          Power uses smooth normal curves, but p̂ moves in steps. The exact rate adds up the binomial.
-        </Txt>
-      )}
     </>
   );
 }

@@ -11,7 +11,9 @@ export function PowerFigures(): ReactNode {
   const { params, situation, power, exactRate, canReject } = useStore(powerStore, ({ analysis }) => analysis);
   const { total, rejected } = useStore(powerStore, ({ tally }) => tally);
   const decimals = useDecimals();
-  const error = useLayout().isCompact ? '' : ' error';
+  const { isCompact } = useLayout();
+  const error = isCompact ? '' : ' error';
+  const powerLabel = params.kind === 'prop' ? (isCompact ? 'Power ≈' : 'Power, approx.') : 'Power';
   const isNullTrue = situation === 'null-true';
   return (
     <Figures
@@ -30,7 +32,7 @@ export function PowerFigures(): ReactNode {
         },
         {
           name: 'power',
-          label: isNullTrue ? 'Power = α' : 'Power',
+          label: isNullTrue ? 'Power = α' : powerLabel,
           value: formatProbability(power, decimals, false),
           tone: 'purpleText',
         },

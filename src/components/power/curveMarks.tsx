@@ -32,7 +32,7 @@ function rejectionSpans({ cutoffs }: TestAnalysis): Span[] {
 function traceNormal(normal: Normal, within: Span, axis: Span): { x: number; y: number }[] {
   const [low, high] = spanAround(normal.mean, CURVE_REACH * normal.sd);
   const span: Span = [Math.max(low, within[0]), Math.min(high, within[1])];
-  const steps = Math.ceil((8 * (span[1] - span[0])) / normal.sd);
+  const steps = Math.ceil((12 * (span[1] - span[0])) / normal.sd);
   return traceFunction((x) => normalDensity(x, normal), span, axis, steps);
 }
 
@@ -57,7 +57,9 @@ export function TestCurves({ analysis, shown, footer }: Props & { footer: number
     visibleCutoffs,
     (cutoff) =>
       lineBetween(x(cutoff), top + 1.4 * font, x(cutoff), bottom) +
-      lineBetween(x(cutoff), bottom + 1.7 * font, x(cutoff), bottom + 1.6 * font + footer),
+      (footer > 0
+        ? lineBetween(x(cutoff), bottom + 1.7 * font, x(cutoff), bottom + 1.6 * font + footer)
+        : ''),
   );
   return (
     <>
@@ -128,8 +130,9 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
 
   const curveLabel = (text: string, normal: Normal, side: number, tone: Label['tone']): Label => {
     const at = normal.mean + side * 0.75 * normal.sd;
+    const pointer = normal.mean < x.span[0] ? `← ${text}` : normal.mean > x.span[1] ? `${text} →` : text;
     return {
-      text,
+      text: pointer,
       tone,
       halo: true,
       x: x(at) + side * 0.7 * font,
@@ -139,15 +142,23 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
   };
   const truthSide = underTruth.mean < underNull.mean ? -1 : 1;
 
-  const areaLabel = (text: string, span: Span): Label | undefined => {
+  const areaSize = right - left > 40 * font ? 1.35 * font : font;
+  const areaLabel = (text: string, span: Span, isNarrow: boolean): Label | undefined => {
     const at = areaCentre(underTruth, span);
     return at === undefined || !isWithin(at, x.span)
       ? undefined
-      : { text, x: x(at), y: Math.min(bottom - 0.8 * font, y(0.5 * normalDensity(at, underTruth))) };
+      : {
+          text,
+          size: areaSize,
+          halo: isNarrow,
+          x: x(at),
+          y: Math.min(bottom - 0.8 * font, y(0.5 * normalDensity(at, underTruth))),
+        };
   };
   const alphaLabels = sides.map(({ cutoff, side }): Label => ({
     text: sides.length > 1 ? 'α/2' : 'α',
     tone: 'redText',
+    size: areaSize,
     halo: hasEffect && side === truthSide,
     x: x(cutoff) + side * clamp(0.4 * (x(underNull.mean + underNull.sd) - x(underNull.mean)), 3, 3 * font),
     y: y(normalDensity(cutoff + side * 0.4 * underNull.sd, underNull)) - 0.8 * font,
@@ -159,8 +170,10 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
       labels={[
         ...cutoffLabels,
         ...(shown.alpha ? alphaLabels : []),
-        hasEffect && shown.beta && areaLabel('β', [cutoffs.lower, cutoffs.upper]),
-        ...(hasEffect && shown.power ? rejectionSpans(analysis).map((span) => areaLabel('Power', span)) : []),
+        hasEffect && shown.beta && areaLabel('β', [cutoffs.lower, cutoffs.upper], analysis.power > 0.8),
+        ...(hasEffect && shown.power
+          ? rejectionSpans(analysis).map((span) => areaLabel('Power', span, analysis.power < 0.35))
+          : []),
         curveLabel(hasEffect ? 'If H₀ is true' : 'H₀ is true', underNull, -truthSide, 'muted'),
         hasEffect && curveLabel('The truth', underTruth, truthSide, 'purpleText'),
       ]}

@@ -66,7 +66,7 @@ export function DistributionPanel({
         margins={margins}
         x={axis}
         y={[0, top]}
-        hint={moments.count === 0 ? `Tap Draw 1 to take a sample of ${n}` : undefined}
+        hint={moments.count === 0 ? `Tap a Draw button to take samples of ${n}` : undefined}
       >
         <YAxis format={formatHeight} />
         <XAxis unit={population.kind === 'mean' ? population.dataset.unit : undefined} />

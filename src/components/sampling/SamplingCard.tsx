@@ -31,11 +31,11 @@ function Panels({ store, size }: { store: SamplingStore; size: Size }): ReactNod
   const { population, bins } = plan;
 
   const panels = useMemo(
-    () => layoutPanels(size, plotFont, population.kind),
-    [size, plotFont, population.kind],
+    () => layoutPanels(size, plotFont, population.kind, params.zoom),
+    [size, plotFont, population.kind, params.zoom],
   );
   const whole = useMemo(() => fullAxis(plan), [plan]);
-  const [from, to] = params.zoom ? zoomAxis(run) : whole;
+  const [from, to] = params.zoom ? zoomAxis(run, earlier) : whole;
   const axis = useMemo((): Span => [from, to], [from, to]);
   const outline = earlier && outlineOf(earlier, run);
   const top = topCount(run, outline);
@@ -98,7 +98,13 @@ function SamplingLegend({ store }: { store: SamplingStore }): ReactNode {
   return (
     <Legend
       entries={[
-        { label: `Count, n = ${plan.n}`, tone: 'purple' },
+        {
+          label:
+            plan.population.kind === 'mean'
+              ? `x̄ (${plan.population.dataset.unit}), n = ${plan.n}`
+              : `p̂, n = ${plan.n}`,
+          tone: 'purple',
+        },
         plan.exact && { label: 'Exact', tone: 'text', swatch: 'line' },
         overlay && { label: 'Normal', tone: 'teal', swatch: 'line' },
         earlier && { label: describeLastRun(earlier.plan, plan), tone: 'muted', swatch: 'frame' },

@@ -17,7 +17,12 @@ export type PanelLayout = Record<'population' | 'sample' | 'distribution', Panel
 const ROOMY_HEIGHT = 480;
 
 /** Heights are worked out here, not left to flexbox, because the animation flies between the panels. */
-export function layoutPanels({ width, height }: Size, font: number, kind: Kind): PanelLayout {
+export function layoutPanels(
+  { width, height }: Size,
+  font: number,
+  kind: Kind,
+  isZoomed: boolean,
+): PanelLayout {
   const heading = headingHeight(font);
   const free = Math.max(3, height - 3 * heading);
   const labelsAbove = kind === 'mean' && height >= ROOMY_HEIGHT;
@@ -40,7 +45,8 @@ export function layoutPanels({ width, height }: Size, font: number, kind: Kind):
     };
   };
   return {
-    population: box(heading, population, labelsAbove),
+    // A zoomed bottom panel no longer lends its axis to the others.
+    population: box(heading, population, labelsAbove || (kind === 'mean' && isZoomed)),
     sample: box(2 * heading + population, sample, labelsAbove),
     distribution: box(3 * heading + population + sample, free - population - sample, true),
   };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOpenOverlay } from '@/components/shell/ModuleShell';
@@ -12,6 +13,12 @@ import { useLayout } from '@/theme/layout';
 
 import { PointEditor } from './PointEditor';
 
+/** Where the controls scroll, a selected point's editor moves to the top, so that tapping a point shows its figures. */
+export function useEditorLeads(): boolean {
+  const hasSelection = useStore(scatterStore, ({ drawing }) => drawing.selected !== undefined);
+  return useLayout().isCompact && hasSelection;
+}
+
 export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode {
   const { isCompact } = useLayout();
   const revealsBest = useStore(scatterStore, (state) =>
@@ -20,8 +27,9 @@ export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode
   const showLine = useStore(scatterStore, ({ drawing }) => drawing.showLine);
   const showResiduals = useStore(scatterStore, ({ drawing }) => drawing.showResiduals);
   const isDeleting = useStore(scatterStore, (state) => state.isDeleting);
+  const editorLeads = useEditorLeads();
   return (
-    <>
+    <View className={`gap-1.5 ${editorLeads ? 'flex-col-reverse' : ''}`}>
       <ToggleRow>
         {revealsBest === undefined ? (
           <Toggle
@@ -52,7 +60,7 @@ export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode
         />
       </ToggleRow>
       <PointEditor />
-    </>
+    </View>
   );
 }
 

@@ -25,7 +25,7 @@ const FigureColumn = memo(function FigureColumn({
   room,
 }: Figure & { room: number }): ReactNode {
   const { isCompact } = useLayout();
-  const size = isCompact ? Math.min(20, room / 3.5) : 27;
+  const size = isCompact ? Math.min(20, room / 3.4) : 27;
   return (
     <View style={styles.column}>
       <Txt
@@ -51,7 +51,7 @@ export function Figures({ figures }: { figures: (Figure | false)[] }): ReactNode
   const { stageWidth, arrangement, isCompact, scale, plotFont } = useLayout();
   const shown = figures.filter((figure) => !!figure);
   const backButton = arrangement === 'short' ? TARGET_SIZE - 6 : 0;
-  const room = ((stageWidth - backButton) / shown.length - 6) / scale;
+  const room = ((stageWidth - backButton) / shown.length - 8) / scale;
   return (
     <View
       style={{ flexDirection: 'row', marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,6 +12,8 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { LESSONS } from '@/config/lessons';
 import type { ModuleId } from '@/config/modules';
 import { closeLesson, lessonStore, openLesson, showAnswer } from '@/stores/lessons';
+import { useLayout } from '@/theme/layout';
+import { keepTogether } from '@/utils/format';
 
 function Answer({ children }: { children: string }): ReactNode {
   useAnnouncement(children, { onMount: true });
@@ -25,9 +27,17 @@ function Answer({ children }: { children: string }): ReactNode {
 /** The open lesson or, until one is chosen or dismissed, an offer of the module's first. */
 export function LessonCard({ module }: { module: ModuleId }): ReactNode {
   const state = useStore(lessonStore, (lessons) => lessons[module]);
+  const { isCompact } = useLayout();
+  // On a phone the card can fold down to its steps, to leave room for the controls.
+  const [foldedAt, setFoldedAt] = useState<typeof state>();
   if (state === 'closed') return null;
+  const isFolded = isCompact && state !== undefined && foldedAt === state;
   const { title, question, steps, answer, setups } = LESSONS[module][state?.index ?? 0];
-  const heading = (
+  const heading = isFolded ? (
+    <Txt variant="caption" tone="text" style={{ flex: 1, marginVertical: 4 }}>
+      {keepTogether(steps)}
+    </Txt>
+  ) : (
     <Txt variant="strong" size={state ? 14.5 : 13.5} style={{ flex: 1 }}>
       {state ? title : `Try: ${title}`}
     </Txt>
@@ -49,6 +59,14 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
             {heading}
           </Touchable>
         )}
+        {isCompact && state && (
+          <IconButton
+            name="fold"
+            label={isFolded ? 'Show the whole lesson' : 'Show only the steps'}
+            icon={isFolded ? 'chevron-down' : 'chevron-up'}
+            onPress={() => setFoldedAt(isFolded ? undefined : state)}
+          />
+        )}
         <IconButton
           name="dismiss"
           label="Dismiss the lesson"
@@ -56,11 +74,11 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
           onPress={() => closeLesson(module)}
         />
       </View>
-      {state && (
+      {state && !isFolded && (
         <>
           <View className="-mt-1 gap-1">
             <Txt size={13}>{question}</Txt>
-            <Txt variant="caption">{steps}</Txt>
+            <Txt variant="caption">{keepTogether(steps)}</Txt>
             {setups.length > 1 && (
               <Segmented
                 name="set"

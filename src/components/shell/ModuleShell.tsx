@@ -21,12 +21,18 @@ export function useOpenOverlay(): (overlay: OverlayName) => void {
   return useContext(OpenOverlayContext);
 }
 
+interface Props extends FrameParts {
+  module: ModuleId;
+  /** The top of the controls needs to be seen now, ahead of any lesson. */
+  controlsLead?: boolean;
+}
+
 /** A simulation's frame, with the presets, lessons and saving that every module has. */
-export function ModuleShell({ module, controls, ...parts }: FrameParts & { module: ModuleId }): ReactNode {
+export function ModuleShell({ module, controls, controlsLead, ...parts }: Props): ReactNode {
   const [overlay, setOverlay] = useState<OverlayName>();
   const lesson = useStore(lessonStore, (lessons) => lessons[module]);
   // Where the controls scroll, an open lesson leads them so that it is seen.
-  const isLessonFirst = useLayout().arrangement !== 'landscape' && lesson !== 'closed';
+  const isLessonFirst = useLayout().arrangement !== 'landscape' && !controlsLead;
   const noun = isScatterModule(module) ? 'plot' : 'set-up';
   const close = (): void => setOverlay(undefined);
 
@@ -51,7 +57,9 @@ export function ModuleShell({ module, controls, ...parts }: FrameParts & { modul
             />
           </>
         }
-        controlsKey={typeof lesson === 'object' ? `lesson-${lesson.index}` : undefined}
+        controlsKey={
+          controlsLead ? 'controls' : typeof lesson === 'object' ? `lesson-${lesson.index}` : undefined
+        }
         controls={
           <>
             {isLessonFirst && <LessonCard module={module} />}

@@ -1,7 +1,7 @@
 import { populationFor } from '@/config/populations';
 import { nullValueOf, trueValueOf } from '@/models/power';
 import { isPlot, type SavedItem } from '@/stores/saved';
-import { formatCountOf, formatPercent, formatPlain } from '@/utils/format';
+import { formatCountOf, formatPercent, formatPlain, keepTogether } from '@/utils/format';
 
 function facts(item: SavedItem): (string | false)[] {
   if (isPlot(item)) return [formatCountOf(item.points.length, 'point')];
@@ -36,9 +36,5 @@ function facts(item: SavedItem): (string | false)[] {
 
 /** A plot's point count, or a preset's parameters. */
 export function describeSaved(item: SavedItem): string {
-  // A line may break between facts, but not round a sign.
-  return facts(item)
-    .filter(Boolean)
-    .join(', ')
-    .replace(/ ([=<>≠]) /g, '\u00a0$1\u00a0');
+  return keepTogether(facts(item).filter(Boolean).join(', '));
 }

@@ -56,7 +56,7 @@ function NumberInput({
       reading.problem ? { name, message: reading.problem, value: reading.value ?? value } : undefined,
     );
     if (reading.value !== undefined) onChange(reading.value);
-    return reading.value !== undefined;
+    return !reading.problem;
   };
   const text = typed ?? String(value);
   return (

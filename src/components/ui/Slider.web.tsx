@@ -13,6 +13,15 @@ const ARROWS: Record<string, 1 | -1 | undefined> = {
   ArrowDown: -1,
 };
 
+const DRAG_SLOP = 6;
+
+/** A finger may be starting a scroll, so the stop under it waits until it moves sideways or lifts. */
+interface Press {
+  isLive: boolean;
+  startX: number;
+  waiting?: number;
+}
+
 /** The community slider has no keyboard support on the web, so the browser's own takes its place. */
 export function Slider({
   name,
@@ -25,9 +34,14 @@ export function Slider({
   onStep,
 }: SliderProps): ReactNode {
   const { scale } = useLayout();
-  const isHeld = useRef(false);
+  const press = useRef<Press>(undefined);
+  const goLive = (): void => {
+    const waiting = press.current?.waiting;
+    press.current = { isLive: true, startX: 0 };
+    if (waiting !== undefined) onSlide(waiting);
+  };
   const release = (): void => {
-    isHeld.current = false;
+    press.current = undefined;
     onRelease();
   };
   return (
@@ -40,12 +54,21 @@ export function Slider({
       max={lastStop}
       value={stop}
       style={{ '--filled': `${(100 * stop) / lastStop}%`, fontSize: 22 * scale } as CSSProperties}
-      onPointerDown={() => (isHeld.current = true)}
-      onPointerUp={release}
+      onPointerDown={({ pointerType, clientX }) =>
+        (press.current = { isLive: pointerType === 'mouse', startX: clientX })
+      }
+      onPointerMove={({ clientX }) => {
+        if (press.current?.isLive === false && Math.abs(clientX - press.current.startX) > DRAG_SLOP) goLive();
+      }}
+      onPointerUp={() => {
+        goLive();
+        release();
+      }}
       onPointerCancel={release}
       onChange={({ target }) => {
-        onSlide(target.valueAsNumber);
-        if (!isHeld.current) onRelease();
+        if (press.current?.isLive === false) press.current.waiting = target.valueAsNumber;
+        else onSlide(target.valueAsNumber);
+        if (!press.current) onRelease();
       }}
       onKeyDown={(event) => {
         const direction = ARROWS[event.key];

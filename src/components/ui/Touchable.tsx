@@ -9,7 +9,7 @@ export const TARGET_SIZE = 44;
 
 interface Props extends Omit<PressableProps, 'onPress' | 'style'> {
   label: string;
-  /** `typingAccepted` is false when a field held text that it had to refuse. */
+  /** `typingAccepted` is false when a field held text that it had to refuse or change. */
   onPress(typingAccepted: boolean): void;
   style?: ViewStyle;
 }

@@ -1,4 +1,4 @@
-/** Applies text that is still being typed. It returns false if the text was refused. */
+/** Applies text that is still being typed. It returns false if the text was refused or had to be changed. */
 type Commit = () => boolean;
 
 // Tapping a button does not blur a field on a phone, so the field leaves its text here for the button to apply.
