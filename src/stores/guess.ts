@@ -67,7 +67,8 @@ export function submitGuess(): void {
     at: new Date().toISOString(),
   };
   setState({ isRevealed: true, history: [...history, record], unsaved: [...unsaved, record] });
-  saveGuesses();
+  // Writing a long history takes a moment, so the reveal is painted first.
+  requestAnimationFrame(() => setTimeout(saveGuesses));
 }
 
 export function nextPuzzle(): void {

@@ -6,7 +6,8 @@ export function clamp(value: number, min: number, max: number): number {
 
 /** The double nearest to a decimal, so that 0.9 is stored as 0.9. Halves go away from zero, and −0 becomes 0. */
 export function roundTo(value: number, decimals: number): number {
-  const scaled = Number((Math.abs(value) * 10 ** decimals).toPrecision(15));
+  // The nudge lifts a half that binary arithmetic left just short, such as 1.005 × 100.
+  const scaled = Math.abs(value) * 10 ** decimals * (1 + 4 * Number.EPSILON);
   return (Math.sign(value) * Math.round(scaled)) / 10 ** decimals + 0;
 }
 

@@ -86,7 +86,7 @@ export function XBarLabel({ x, y, tone }: { x: number; y: number; tone: Tone }):
   const centre = Math.round(x);
   return (
     <>
-      <Labels labels={[{ halo: true, text: 'x', x: centre, y: middle, tone }]} />
+      <Labels labels={[{ text: 'x', x: centre, y: middle, tone }]} />
       <Stroke
         d={lineBetween(centre - 0.27 * font, middle - 0.4 * font, centre + 0.27 * font, middle - 0.4 * font)}
         tone={tone}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Txt } from '@/components/ui/Txt';
 import { textWidth } from '@/theme/fonts';
 import { useLayout } from '@/theme/layout';
+import { clamp } from '@/utils/numbers';
 
 export function headingHeight(plotFont: number): number {
   return Math.round(1.8 * plotFont);
@@ -22,7 +23,7 @@ export function PlotHeading({
 }): ReactNode {
   const { plotFont, isCompact, scale } = useLayout();
   const room = width - textWidth(title, 1.08 * plotFont) - 6;
-  const shrink = Math.min(1, room / textWidth(detail, 0.94 * plotFont));
+  const shrink = clamp(room / (textWidth(detail, 0.94 * plotFont) || 1), 0.5, 1);
   const size = isCompact ? 11.5 : 13;
   return (
     <View

@@ -15,6 +15,8 @@ import { formatProbability } from '@/utils/format';
 import { CurveLabels, TestCurves } from './curveMarks';
 import { TestDots } from './TestDots';
 
+const HEIGHT_STEP = 1.25;
+
 export function Distributions({ size }: { size: Size }): ReactNode {
   const analysis = useStore(powerStore, (state) => state.analysis);
   const axis = useStore(powerStore, (state) => state.axis);
@@ -23,10 +25,11 @@ export function Distributions({ size }: { size: Size }): ReactNode {
   const { plotFont } = useLayout();
   const decimals = useDecimals();
   const footer = Math.round(0.22 * size.height);
-  // The taller curve always reaches the same height, just under the cut-off's label.
-  const peak = Math.max(
-    ...[analysis.underNull, analysis.underTruth].map((normal) => normalDensity(normal.mean, normal)),
-  );
+  // The height follows a taller true curve in steps, so that the null curve holds still through most of a drag.
+  const { underNull, underTruth } = analysis;
+  const spare = analysis.params.kind === 'prop' ? 1 : 0;
+  const steps = Math.max(spare, Math.ceil(Math.log(underNull.sd / underTruth.sd) / Math.log(HEIGHT_STEP)));
+  const peak = normalDensity(underNull.mean, underNull) * HEIGHT_STEP ** steps;
   const headroom = Math.min(0.4, (2 * plotFont) / (size.height - footer));
   return (
     <Plot

@@ -121,8 +121,17 @@ export function DrawStory({ run, size, panels, axis, landing, duration }: Props)
   return (
     <View testID="mark-story" aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
       <Svg {...size}>
-        <AnimatedStroke progress={progress} pathAt={falling(hollow)} tone="outline" width={width} />
-        <AnimatedStroke progress={progress} pathAt={falling(hollow)} tone="page" width={ringHole(width)} />
+        {hollow.length > 0 && (
+          <>
+            <AnimatedStroke progress={progress} pathAt={falling(hollow)} tone="outline" width={width} />
+            <AnimatedStroke
+              progress={progress}
+              pathAt={falling(hollow)}
+              tone="page"
+              width={ringHole(width)}
+            />
+          </>
+        )}
         <AnimatedStroke progress={progress} pathAt={falling(filled)} tone="blue" width={width} />
         <AnimatedStroke
           progress={progress}

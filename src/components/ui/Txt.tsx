@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 
 import type { ReactNode } from 'react';
-import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONTS } from '@/theme/fonts';
 import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
@@ -25,25 +25,48 @@ interface Props extends Omit<TextProps, 'className'> {
   style?: TextStyle;
 }
 
+// Figures change at every step of a drag, and a registered style costs far less to apply than an inline one.
+const registered = new Map<string, TextStyle>();
+
+function typeStyle(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+  color: string,
+  centred?: boolean,
+): TextStyle {
+  const key = `${fontFamily} ${fontSize} ${lineHeight} ${color} ${centred}`;
+  const style =
+    registered.get(key) ??
+    StyleSheet.create({
+      text: {
+        fontFamily,
+        fontSize,
+        lineHeight,
+        color,
+        fontVariant: ['tabular-nums'],
+        textAlign: centred ? 'center' : undefined,
+      },
+    }).text;
+  registered.set(key, style);
+  return style;
+}
+
 export function Txt({ variant = 'body', tone, size, centred, tight, style, ...rest }: Props): ReactNode {
   const palette = usePalette();
   const { scale, fontScale } = useLayout();
-  const fontSize = (size ?? VARIANTS[variant].size) * scale;
+  const fontSize = Math.floor(2 * (size ?? VARIANTS[variant].size) * scale) / 2;
+  const colour = palette[tone ?? (variant === 'caption' ? 'muted' : 'text')];
   const largest = tight ? TIGHT_FONT_SCALE : 2;
   // Android caps the size of the letters but not the height of their line.
   const lineCap = Platform.OS === 'android' ? Math.min(1, largest / fontScale) : 1;
   return (
     <Text
       maxFontSizeMultiplier={largest}
-      style={{
-        fontFamily: VARIANTS[variant].font,
-        fontSize,
-        lineHeight: Math.round(1.33 * fontSize * lineCap),
-        fontVariant: ['tabular-nums'],
-        color: palette[tone ?? (variant === 'caption' ? 'muted' : 'text')],
-        textAlign: centred ? 'center' : undefined,
-        ...style,
-      }}
+      style={[
+        typeStyle(VARIANTS[variant].font, fontSize, Math.round(1.33 * fontSize * lineCap), colour, centred),
+        style,
+      ]}
       {...rest}
     />
   );
