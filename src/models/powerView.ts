@@ -64,7 +64,7 @@ export function describeResult(
 ): string {
   const share = describeShare(exactRate, decimals);
   const truth = formatPlain(underTruth.mean);
-  const caveat = params.kind === 'prop' ? ' The curves only approximate this, as p̂ moves in steps.' : '';
+  const caveat = params.kind === 'prop' ? ' The curves differ, as p̂ moves in steps.' : '';
   if (!canReject) return `No sample of ${params.n} can reject H₀: the cut-off lies beyond every possible p̂.`;
   if (situation === 'null-true') return `H₀ is true, and ${share} raise a false alarm.${caveat}`;
   if (situation === 'wrong-side') {

@@ -23,11 +23,11 @@ export interface Label {
 
 const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 };
 
-/** Keeps each label inside the plot, and moves it off any that comes before it in the list. */
+/** Keeps each label inside the plot, and moves it off any that comes before it. One with no room is left out. */
 function placeLabels(labels: Label[], { width, height, bottom, font }: Frame): Label[] {
   const row = 1.25 * font;
   const taken: { left: number; right: number; y: number }[] = [];
-  return labels.map((label) => {
+  return labels.flatMap((label) => {
     const length = textWidth(label.text, label.size ?? font);
     const offset = length * ANCHOR_SHARE[label.anchor ?? 'middle'];
     const left = clamp(label.x - offset, 0, width - length);
@@ -41,7 +41,8 @@ function placeLabels(labels: Label[], { width, height, bottom, font }: Frame): L
     const candidates = [0, 1, -1, 2, -2, 3].map((rows) =>
       clamp(label.y + rows * row, row / 2, floor - row / 2),
     );
-    const y = candidates.find(isFree) ?? candidates[0];
+    const y = candidates.find(isFree);
+    if (y === undefined) return [];
     taken.push({ left, right: left + length, y });
     return { ...label, x: left + offset, y };
   });
