@@ -12,6 +12,8 @@ export const CORRELATION: NumberRange = { min: -1, max: 1, decimals: 2 };
 export const KINDS = ['mean', 'prop'] as const;
 export type Kind = (typeof KINDS)[number];
 
+export const PARAMETER_SYMBOLS: Record<Kind, string> = { mean: 'μ', prop: 'p' };
+
 /** Accepts exactly the values that a control for this range can produce. */
 export function numberIn(range: NumberRange): v.GenericSchema<number> {
   return v.pipe(

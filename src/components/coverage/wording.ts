@@ -6,11 +6,12 @@ import {
   type CoverageSetup,
   type Level,
 } from '@/models/coverage';
+import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import type { Estimate } from '@/stats/intervals';
 import { decimalsToShow, formatFixed, formatPercent, formatPlain, formatSpread } from '@/utils/format';
 
 export function symbolOf({ kind }: CoverageSetup): string {
-  return kind === 'mean' ? 'μ' : 'p';
+  return PARAMETER_SYMBOLS[kind];
 }
 
 /** A claim about the method, never about one interval. */

@@ -9,6 +9,7 @@ import { Measured, type Size } from '@/components/ui/Measured';
 import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';
+import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import { describeNeededN, describeResult } from '@/models/powerView';
 import { chanceRange } from '@/stats/binomial';
 import { useIsAnswerHidden } from '@/stores/lessons';
@@ -53,7 +54,7 @@ function CurrentView({ size: { width, height } }: { size: Size }): ReactNode {
     kind === 'mean' ? (isCompact ? 'x̄' : 'the sample mean') : isCompact ? 'p̂' : 'the sample proportion';
   const titles = {
     distributions: `Where ${statistic} can land`,
-    'by-value': `Power by true ${kind === 'mean' ? 'μ' : 'p'}`,
+    'by-value': `Power by true ${PARAMETER_SYMBOLS[kind]}`,
     'by-n': 'Power by n',
   };
   return (

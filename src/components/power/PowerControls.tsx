@@ -13,7 +13,7 @@ import { NumberControl } from '@/components/ui/NumberControl';
 import { FieldRow } from '@/components/ui/NumberFields';
 import { Segmented } from '@/components/ui/Segmented';
 
-import { MEAN, PROPORTION } from '@/models/parameters';
+import { MEAN, PARAMETER_SYMBOLS, PROPORTION } from '@/models/parameters';
 import { ALPHAS, type PowerParams } from '@/models/power';
 import { powerConditions, trueMeanTrack } from '@/models/powerView';
 import { changePower, powerStore, resetTests, runTests, slidePower } from '@/stores/power';
@@ -93,7 +93,7 @@ export function PowerControls(): ReactNode {
   // Where the controls scroll, the one that most lessons ask for leads them.
   const isScrolling = useLayout().arrangement !== 'landscape';
   const sampleSize = <SampleSizeControl {...n} />;
-  const symbol = kind.value === 'mean' ? 'μ' : 'p';
+  const symbol = PARAMETER_SYMBOLS[kind.value];
   return (
     <>
       {isScrolling && sampleSize}

@@ -7,7 +7,7 @@ import { Labels } from '@/components/plot/Labels';
 import { Curve, Dots, HorizontalRule, Segments, traceFunction } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
 import type { Size } from '@/components/ui/Measured';
-import { SAMPLE_SIZE } from '@/models/parameters';
+import { PARAMETER_SYMBOLS, SAMPLE_SIZE } from '@/models/parameters';
 import { nullValueOf, powerFunction, TARGET_POWER, trueValueOf } from '@/models/power';
 import { describeNeededN, trueValueAxis } from '@/models/powerView';
 import type { Point } from '@/stats/regression';
@@ -64,7 +64,7 @@ export function PowerCurve({ size, by }: { size: Size; by: 'value' | 'n' }): Rea
   const { params, power, neededN, underNull } = analysis;
   const powerAt = powerFunction(params);
   const truth = trueValueOf(params);
-  const symbol = params.kind === 'mean' ? 'μ' : 'p';
+  const symbol = PARAMETER_SYMBOLS[params.kind];
   const isByN = by === 'n';
 
   const axis = isByN ? N_AXIS : trueValueAxis(params);

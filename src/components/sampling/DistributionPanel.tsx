@@ -5,6 +5,7 @@ import { BarMarks, BarOutline, Bars } from '@/components/plot/histogram';
 import { Curve, traceFunction } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
 import { PlotHeading } from '@/components/plot/PlotHeading';
+import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import type { SamplingRun } from '@/models/sampling';
 import { curveHeight, expectedCounts, type Histogram } from '@/models/samplingView';
 import { sampleSd, skewness } from '@/stats/summary';
@@ -43,7 +44,7 @@ export function DistributionPanel({
   const decimals = useDecimals();
   const { moments, plan } = run;
   const { population, bins, theory, n } = plan;
-  const { heading, parameter, statistic } = WORDING[population.kind];
+  const { heading, statistic } = WORDING[population.kind];
   const expected = expectedCounts(run);
   const simulated =
     moments.count > 0
@@ -74,7 +75,7 @@ export function DistributionPanel({
         {outline && <BarOutline testID="mark-last-run" {...outline} tone="muted" width={1.4} />}
         <ParameterRule
           at={theory.mean}
-          symbol={isZoomed || population.kind === 'prop' ? parameter : undefined}
+          symbol={isZoomed || population.kind === 'prop' ? PARAMETER_SYMBOLS[population.kind] : undefined}
         />
         {overlay && (
           <Curve

@@ -1,4 +1,5 @@
 import { populationFor } from '@/config/populations';
+import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import { nullValueOf, trueValueOf } from '@/models/power';
 import { isPlot, type SavedItem } from '@/stores/saved';
 import { formatCountOf, formatPercent, formatPlain, keepTogether } from '@/utils/format';
@@ -22,7 +23,7 @@ function facts(item: SavedItem): (string | false)[] {
     }
     case 'errors': {
       const { kind, sigma, alpha, alt } = item.params;
-      const symbol = kind === 'mean' ? 'μ' : 'p';
+      const symbol = PARAMETER_SYMBOLS[kind];
       return [
         `${symbol} ${alt === '!=' ? '≠' : alt} ${formatPlain(nullValueOf(item.params))}`,
         `true ${formatPlain(trueValueOf(item.params))}`,
