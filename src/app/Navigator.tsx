@@ -39,6 +39,8 @@ const SCREENS: Record<RouteName, () => ComponentType> = {
 };
 
 const Tabs = createBottomTabNavigator<RouteParams>();
+// Without `header`, the library loads its own even though it is not shown.
+const SCREEN_OPTIONS = { headerShown: false, header: () => null };
 const NAMES = Object.keys(ROUTES) as RouteName[];
 const LINKING: LinkingOptions<RouteParams> = {
   prefixes: [],
@@ -62,7 +64,7 @@ export function Navigator(): ReactNode {
     <NavigationContainer linking={LINKING} theme={theme}>
       <Tabs.Navigator
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         tabBar={(props) => <TabBar {...props} />}
         screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
       >

@@ -4,13 +4,14 @@ export const MISSING = '—';
 const MINUS = '−';
 const MOST_DECIMALS = 10;
 
+const withSeparators = (whole: string): string => whole.replace(/\B(?=(\d{3})+$)/g, ',');
+
 export function formatFixed(value: number, decimals: number): string {
   if (!Number.isFinite(value)) return MISSING;
   const rounded = roundTo(value, decimals);
-  const [whole, fraction] = Math.abs(rounded).toFixed(decimals).split('.');
-  return (
-    (rounded < 0 ? MINUS : '') + whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '')
-  );
+  const size = Math.abs(rounded);
+  const digits = size.toFixed(decimals);
+  return (rounded < 0 ? MINUS : '') + (size < 1000 ? digits : digits.replace(/^\d+/, withSeparators));
 }
 
 export function formatCount(count: number): string {

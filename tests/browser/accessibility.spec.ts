@@ -37,6 +37,7 @@ async function expectAccessible(page) {
   ).toEqual([]);
   const small = await page
     .locator('button, input, [role=switch], [role=radio], [role=tab]')
+    .filter({ visible: true })
     .evaluateAll((controls) =>
       controls
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)

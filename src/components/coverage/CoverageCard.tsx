@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Legend } from '@/components/plot/Legend';
@@ -30,7 +30,7 @@ function Caption(): ReactNode {
   const working = estimate && describeInterval(run, estimate, level, decimals);
   useAnnouncement(inspected === undefined ? undefined : working);
   return (
-    <View className="justify-center" style={{ minHeight: (isCompact ? 3.1 : 3.5) * plotFont }}>
+    <SteadyView className="justify-center" style={{ minHeight: (isCompact ? 3.1 : 3.5) * plotFont }}>
       <Txt
         testID="interval-caption"
         size={isCompact ? 12 : 14}
@@ -41,7 +41,7 @@ function Caption(): ReactNode {
         {working ??
           `${describeMethod(run.setup, level, decimals)}${run.total > 0 ? ' Tap a bar for its working.' : ''}`}
       </Txt>
-    </View>
+    </SteadyView>
   );
 }
 

@@ -23,10 +23,10 @@ import {
 } from '@/utils/format';
 
 import { GrowingInterval, IntervalBars } from './intervalMarks';
+import { STORY_MS } from './intervalStory';
 import { SampleStrip } from './SampleStrip';
 import { symbolOf } from './wording';
 
-const STORY_MS = 1200;
 const ROW_COUNTS = [20, 50, SHOWN_INTERVALS];
 /** Below this height, in lines of text, the sample's heading gives its room to the intervals. */
 const LEAST_LINES_FOR_HEADING = 19;
@@ -93,6 +93,7 @@ export function IntervalStack({ size: { width, height } }: { size: Size }): Reac
         x={axis}
         y={[rowCount, 0]}
         touch={TOUCH}
+        animation={duration > 0 && <GrowingInterval key={total} row={rows[0]} duration={duration} />}
         hint={total === 0 ? 'Tap a Simulate button to make intervals' : undefined}
       >
         <XAxis />
@@ -108,7 +109,6 @@ export function IntervalStack({ size: { width, height } }: { size: Size }): Reac
         <IntervalBars rows={settled.filter(({ outcome }) => outcome === 'hit')} isMiss={false} />
         <IntervalBars rows={settled.filter(({ outcome }) => outcome !== 'hit')} isMiss />
         <VerticalRule at={truthOf(setup)} tone="text" width={2} />
-        {duration > 0 && <GrowingInterval key={total} row={rows[0]} duration={duration} />}
       </Plot>
     </>
   );

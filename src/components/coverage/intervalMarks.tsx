@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { AnimatedStroke } from '@/components/plot/AnimatedStroke';
 import { useFrame, useYScale } from '@/components/plot/frame';
 import { Stroke } from '@/components/plot/ink';
 import { Dots, Segments } from '@/components/plot/marks';
-import { dotAt, lineBetween, pathOf, px } from '@/components/plot/paths';
-import { phaseOf, useProgress } from '@/components/ui/useProgress';
+import { lineBetween, pathOf, px } from '@/components/plot/paths';
+import { Sprite } from '@/components/plot/Sprite';
+import { useProgress } from '@/components/ui/useProgress';
 import type { Interval } from '@/stats/intervals';
 import { clamp } from '@/utils/numbers';
+
+import { dropping, growing } from './intervalStory';
 
 export interface IntervalRow extends Interval {
   estimate: number;
@@ -70,31 +72,21 @@ export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: bo
 
 /** The estimate drops from the sample above, then its interval grows out of it. */
 export function GrowingInterval({ row, duration }: { row: IntervalRow; duration: number }): ReactNode {
-  const { x, left, right, top } = useFrame();
+  const { x, left, right, top, weight } = useFrame();
   const middle = useYScale()(row.y);
   const { bar, dot } = useRowWeights();
   const progress = useProgress(duration);
   const [from, centre, to] = [row.lo, row.estimate, row.hi].map((value) => clamp(x(value), left, right));
-  const growing = (now: number): string => {
-    'worklet';
-    const share = phaseOf(now, 0.45, 0.9);
-    return lineBetween(centre + (from - centre) * share, middle, centre + (to - centre) * share, middle);
-  };
-  const dropping = (now: number): string => {
-    'worklet';
-    return now < 0.25 ? '' : dotAt(centre, top + (middle - top) * phaseOf(now, 0.25, 0.45));
-  };
   return (
     <>
-      <AnimatedStroke
+      <Sprite
         testID="mark-story"
         progress={progress}
-        pathAt={growing}
-        tone="yellow"
-        width={Math.max(2.5, bar)}
-        flat
+        poseAt={growing(centre, (from + to) / 2, middle)}
+        width={to - from}
+        height={Math.max(2.5, bar) * weight}
       />
-      <AnimatedStroke progress={progress} pathAt={dropping} tone="yellow" width={Math.max(7, dot)} />
+      <Sprite progress={progress} poseAt={dropping(centre, top, middle)} height={Math.max(7, dot) * weight} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { RunButtons } from '@/components/shell/RunButtons';
 import { Button } from '@/components/ui/Button';
 import { NumberControl } from '@/components/ui/NumberControl';
+import { SteadyView } from '@/components/ui/steady';
 import { Txt } from '@/components/ui/Txt';
 import { judgeGuess } from '@/models/guess';
 import { CORRELATION } from '@/models/parameters';
@@ -34,35 +35,39 @@ function RecentGuesses(): ReactNode {
   );
 }
 
+/** The question and its answer swap at every tap, so both stay mounted. */
+function Side({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactNode {
+  return <SteadyView style={{ display: isShown ? 'flex' : 'none', gap: 8 }}>{children}</SteadyView>;
+}
+
 export function GuessControls(): ReactNode {
   const { puzzle, guess, isRevealed, unsaved, hasFailedToSave } = useStore(guessStore);
   return (
     <>
-      {isRevealed ? (
-        <>
-          <Txt testID="note-comment" variant="strong" size={15} centred>
-            {judgeGuess(puzzle.r, guess)}
-          </Txt>
-          <RevealScale guess={guess} trueR={puzzle.r} />
-        </>
-      ) : (
-        <>
-          <Txt variant="heading">How strong is the correlation?</Txt>
-          <NumberControl
-            name="guess"
-            label="Your guess for r"
-            symbol="r"
-            range={CORRELATION}
-            track={TRACK}
-            value={guess}
-            onSlide={setGuess}
-            onChange={setGuess}
-          />
-          <Txt variant="caption">
-            −1 is a perfect downhill line, 0 is no straight-line trend, and 1 is a perfect uphill line.
-          </Txt>
-        </>
+      {isRevealed && (
+        <Txt testID="note-comment" variant="strong" size={15} centred>
+          {judgeGuess(puzzle.r, guess)}
+        </Txt>
       )}
+      <Side isShown={isRevealed}>
+        <RevealScale guess={isRevealed ? guess : 0} trueR={isRevealed ? puzzle.r : 0} />
+      </Side>
+      <Side isShown={!isRevealed}>
+        <Txt variant="heading">How strong is the correlation?</Txt>
+        <NumberControl
+          name="guess"
+          label="Your guess for r"
+          symbol="r"
+          range={CORRELATION}
+          track={TRACK}
+          value={guess}
+          onSlide={setGuess}
+          onChange={setGuess}
+        />
+        <Txt variant="caption">
+          −1 is a perfect downhill line, 0 is no straight-line trend, and 1 is a perfect uphill line.
+        </Txt>
+      </Side>
       {hasFailedToSave && (
         <Button
           name="retry"

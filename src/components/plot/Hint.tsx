@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
+import { StyleSheet } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 
 export function Hint({ children }: { children: string }): ReactNode {
   return (
-    <View pointerEvents="none" className="items-center justify-center px-2" style={StyleSheet.absoluteFill}>
-      <View className="rounded-control border border-surface bg-page px-3 py-1.5">
+    <SteadyView
+      pointerEvents="none"
+      className="items-center justify-center px-2"
+      style={StyleSheet.absoluteFill}
+    >
+      <SteadyView className="rounded-control border border-surface bg-page px-3 py-1.5">
         <Txt variant="caption" tight centred>
           {children}
         </Txt>
-      </View>
-    </View>
+      </SteadyView>
+    </SteadyView>
   );
 }

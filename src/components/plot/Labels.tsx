@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
-import { G } from 'react-native-svg';
+import { memo, type ReactNode } from 'react';
+import { G, Text } from 'react-native-svg';
 
 import { FONTS, textWidth } from '@/theme/fonts';
 import { usePalette, type Tone } from '@/theme/palette';
 import { clamp } from '@/utils/numbers';
 
 import { useFrame, type Frame } from './frame';
-import { Lettering, Stroke } from './ink';
+import { Stroke } from './ink';
 import { lineBetween } from './paths';
 
 /** Positioned in pixels, with y at the middle of the text. */
@@ -19,15 +19,22 @@ export interface Label {
   size?: number;
   /** A rim of the page's colour, which keeps the label readable where a line crosses it. */
   halo?: boolean;
+  overbar?: boolean;
 }
 
 const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 };
 
+/** x̄, with its bar drawn as a stroke: react-native-svg on iOS puts a combining mark beside its letter. */
+export const X_BAR = { text: 'x', overbar: true };
+
+type MaybeLabel = Label | false | undefined;
+
 /** Keeps each label inside the plot, and moves it off any that comes before it. One with no room is left out. */
-function placeLabels(labels: Label[], { width, height, bottom, font }: Frame): Label[] {
+function placeLabels(labels: MaybeLabel[], { width, height, bottom, font }: Frame): MaybeLabel[] {
   const row = 1.25 * font;
   const taken: { left: number; right: number; y: number }[] = [];
-  return labels.flatMap((label) => {
+  return labels.map((label) => {
+    if (!label) return undefined;
     const length = textWidth(label.text, label.size ?? font);
     const offset = length * ANCHOR_SHARE[label.anchor ?? 'middle'];
     const left = clamp(label.x - offset, 0, width - length);
@@ -42,58 +49,58 @@ function placeLabels(labels: Label[], { width, height, bottom, font }: Frame): L
       clamp(label.y + rows * row, row / 2, floor - row / 2),
     );
     const y = candidates.find(isFree);
-    if (y === undefined) return [];
+    if (y === undefined) return undefined;
     taken.push({ left, right: left + length, y });
-    return { ...label, x: left + offset, y };
+    return { ...label, x: Math.round(left + offset), y: Math.round(y) };
   });
 }
 
-export function Labels({ labels }: { labels: (Label | false | undefined)[] }): ReactNode {
-  const frame = useFrame();
-  const palette = usePalette();
-  const placed = placeLabels(
-    labels.filter((label) => !!label),
-    frame,
-  );
-  if (placed.length === 0) return null;
-  const lettering = ({ text, x, y, anchor, size }: Label, index: number, fill?: string): ReactNode => (
-    <Lettering
-      key={index}
-      text={text}
-      x={Math.round(x)}
-      y={Math.round(y + 0.35 * (size ?? frame.font))}
-      size={size}
-      anchor={anchor}
-      fill={fill}
-    />
-  );
-  const halos = placed.filter(({ halo }) => halo).map((label, index) => lettering(label, index));
-  return (
-    <G fontFamily={FONTS.bold} fontSize={frame.font}>
-      {halos.length > 0 && (
-        <G stroke={palette.page} strokeWidth={3.5} strokeLinejoin="round" fill="none">
-          {halos}
-        </G>
-      )}
-      {placed.map((label, index) => lettering(label, index, palette[label.tone ?? 'text']))}
-    </G>
-  );
-}
-
-/** x̄, with its bar drawn as a stroke: react-native-svg on iOS puts a combining mark beside its letter. */
-export function XBarLabel({ x, y, tone }: { x: number; y: number; tone: Tone }): ReactNode {
+/** A label's letters, about the origin. */
+const Letters = memo(function Letters({
+  text,
+  anchor = 'middle',
+  tone = 'text',
+  size,
+  halo,
+  overbar,
+}: Omit<Label, 'x' | 'y'>): ReactNode {
   const { font, weight } = useFrame();
-  const middle = Math.max(y, 0.65 * font);
-  const centre = Math.round(x);
+  const palette = usePalette();
+  const fontSize = size ?? font;
+  const type = { y: Math.round(0.35 * fontSize), textAnchor: anchor, fontFamily: FONTS.bold, fontSize };
   return (
     <>
-      <Labels labels={[{ text: 'x', x: centre, y: middle, tone }]} />
-      <Stroke
-        d={lineBetween(centre - 0.27 * font, middle - 0.4 * font, centre + 0.27 * font, middle - 0.4 * font)}
-        tone={tone}
-        width={(0.1 * font) / weight}
-        flat
-      />
+      {halo && (
+        <Text {...type} stroke={palette.page} strokeWidth={3.5}>
+          {text}
+        </Text>
+      )}
+      <Text {...type} fill={palette[tone]}>
+        {text}
+      </Text>
+      {overbar && (
+        <Stroke
+          d={lineBetween(-0.27 * font, -0.4 * font, 0.27 * font, -0.4 * font)}
+          tone={tone}
+          width={(0.1 * font) / weight}
+          flat
+        />
+      )}
     </>
+  );
+});
+
+/** Moving the group spares its text from being laid out again. */
+const PlacedLabel = memo(function PlacedLabel({ x, y, ...letters }: Label): ReactNode {
+  return (
+    <G transform={[1, 0, 0, 1, x, y]}>
+      <Letters {...letters} />
+    </G>
+  );
+});
+
+export function Labels({ labels }: { labels: MaybeLabel[] }): ReactNode {
+  return placeLabels(labels, useFrame()).map(
+    (label, index) => label && <PlacedLabel key={index} {...label} />,
   );
 }

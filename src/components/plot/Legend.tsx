@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,7 +30,9 @@ function Swatch({ tone, swatch = 'box' }: Pick<LegendEntry, 'tone' | 'swatch'>):
   const { width, height, radius, isFilled } = SWATCHES[swatch];
   const paint = isFilled ? { backgroundColor: colour } : { borderColor: colour, borderWidth: 1.5 * scale };
   return (
-    <View style={{ width: width * scale, height: height * scale, borderRadius: radius * scale, ...paint }} />
+    <SteadyView
+      style={{ width: width * scale, height: height * scale, borderRadius: radius * scale, ...paint }}
+    />
   );
 }
 
@@ -42,10 +44,10 @@ function Entry({ label, tone, swatch, toggle }: LegendEntry): ReactNode {
   );
   if (!toggle) {
     return (
-      <View className="flex-row items-center gap-1.5">
+      <SteadyView className="flex-row items-center gap-1.5">
         <Swatch tone={tone} swatch={swatch} />
         {text}
-      </View>
+      </SteadyView>
     );
   }
   return (
@@ -75,11 +77,11 @@ export function Legend({
 }): ReactNode {
   const { plotFont } = useLayout();
   return (
-    <View
+    <SteadyView
       className={upright ? '' : 'flex-row flex-wrap content-center justify-center gap-x-3.5'}
       style={{ minHeight: lines * 1.5 * plotFont }}
     >
       {entries.map((entry, index) => entry && <Entry key={index} {...entry} />)}
-    </View>
+    </SteadyView>
   );
 }

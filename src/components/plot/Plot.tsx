@@ -4,15 +4,18 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Size } from '@/components/ui/Measured';
+import { steady } from '@/components/ui/steady';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/theme/layout';
 import type { Span } from '@/utils/numbers';
 
 import { FrameContext, YScaleContext, type Margins } from './frame';
 import { Hint } from './Hint';
+import { DEFAULT_INK } from './ink';
 import { linearScale } from './scale';
 import { TouchSurface, type TouchHandlers } from './TouchSurface';
 
+const SteadySvg = steady(Svg);
 const UNIT: Span = [0, 1];
 
 export interface PlotProps {
@@ -30,6 +33,8 @@ export interface PlotProps {
   /** What to tap, while the plot is empty. */
   hint?: string;
   touch?: TouchHandlers;
+  /** Views that move over the plot, in its pixels, so that its marks are not drawn again at every frame. */
+  animation?: ReactNode;
   children: ReactNode;
 }
 
@@ -45,6 +50,7 @@ export function Plot({
   y = UNIT,
   hint,
   touch,
+  animation,
   children,
 }: PlotProps): ReactNode {
   const { plotFont: font, scale: weight } = useLayout();
@@ -72,6 +78,7 @@ export function Plot({
   );
   const yScale = useMemo(() => linearScale([yLow, yHigh], bottom, top), [yLow, yHigh, bottom, top]);
 
+  const corner = { position: 'absolute', left: -left, top: -top } as const;
   const box = {
     marginLeft: left,
     marginTop: top,
@@ -84,9 +91,14 @@ export function Plot({
     <View testID={`plot-${name}`} accessible role="img" aria-label={summary} style={box}>
       <FrameContext value={frame}>
         <YScaleContext value={yScale}>
-          <Svg width={width} height={height} style={{ position: 'absolute', left: -left, top: -top }}>
+          <SteadySvg {...DEFAULT_INK} width={width} height={height} style={corner}>
             {children}
-          </Svg>
+          </SteadySvg>
+          {animation && (
+            <View pointerEvents="none" style={[corner, size]}>
+              {animation}
+            </View>
+          )}
           {touch && <TouchSurface {...touch} />}
         </YScaleContext>
       </FrameContext>

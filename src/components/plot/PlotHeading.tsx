@@ -1,6 +1,6 @@
 /** @jsxImportSource react */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 
 import { Txt } from '@/components/ui/Txt';
 import { textWidth } from '@/theme/fonts';
@@ -26,7 +26,7 @@ export function PlotHeading({
   const shrink = clamp(room / (textWidth(detail, 0.94 * plotFont) || 1), 0.5, 1);
   const size = isCompact ? 11.5 : 13;
   return (
-    <View
+    <SteadyView
       style={{
         flexDirection: 'row',
         alignItems: 'center',
@@ -42,6 +42,6 @@ export function PlotHeading({
       <Txt variant="caption" size={size * shrink} tight numberOfLines={1} style={{ flexShrink: 1 }}>
         {detail}
       </Txt>
-    </View>
+    </SteadyView>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 
 import type { Size } from '@/components/ui/Measured';
 import { useLayout } from '@/theme/layout';
@@ -17,9 +17,9 @@ export function SquarePlot({ size, ...rest }: Omit<PlotProps, 'margins'>): React
   const down = margins.top + margins.bottom;
   const side = Math.floor(Math.max(1, Math.min(size.width - across, size.height - down)));
   return (
-    <View className="flex-1 items-center justify-center">
+    <SteadyView className="flex-1 items-center justify-center">
       <Plot size={{ width: side + across, height: side + down }} margins={margins} {...rest} />
-    </View>
+    </SteadyView>
   );
 }
 

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
-import type { ReactNode } from 'react';
-import { G } from 'react-native-svg';
+import { memo, type ReactNode } from 'react';
+import { G, Text } from 'react-native-svg';
 
 import { FONTS, textWidth } from '@/theme/fonts';
 import { usePalette } from '@/theme/palette';
@@ -8,7 +8,7 @@ import { formatPlain } from '@/utils/format';
 import { clamp, type Span } from '@/utils/numbers';
 
 import { useFrame, useYScale, type Frame } from './frame';
-import { Lettering, Stroke } from './ink';
+import { Stroke } from './ink';
 import { lineBetween, pathOf } from './paths';
 
 interface AxisProps {
@@ -16,6 +16,25 @@ interface AxisProps {
   ticks?: readonly number[];
   format?(value: number): string;
 }
+
+/** In the font of the group round it. */
+const TickLabel = memo(function TickLabel({
+  text,
+  x,
+  y,
+  anchor = 'middle',
+}: {
+  text: string;
+  x: number;
+  y: number;
+  anchor?: 'middle' | 'end';
+}): ReactNode {
+  return (
+    <Text x={x} y={y} textAnchor={anchor}>
+      {text}
+    </Text>
+  );
+});
 
 function roundTicks(span: Span, count: number): number[] {
   return scaleLinear().domain(span).ticks(count);
@@ -64,9 +83,9 @@ export function XAxis({
       {!bare && (
         <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={font}>
           {labels.map((label, index) => (
-            <Lettering key={index} text={label.text} x={label.x} y={baseline} />
+            <TickLabel key={index} text={label.text} x={label.x} y={baseline} />
           ))}
-          {hasRoom && <Lettering text={unit} x={width - 1} y={baseline} anchor="end" />}
+          {hasRoom && <TickLabel text={unit} x={width - 1} y={baseline} anchor="end" />}
         </G>
       )}
     </>
@@ -87,7 +106,7 @@ export function YAxis({ ticks, format = formatPlain }: AxisProps): ReactNode {
         {values
           .filter((tick, index) => index % stride === 0 && y(tick) >= 0.55 * font)
           .map((tick, index) => (
-            <Lettering
+            <TickLabel
               key={index}
               x={left - 0.45 * font}
               y={Math.min(y(tick) + 0.35 * font, bottom + 0.1 * font)}

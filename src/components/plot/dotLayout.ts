@@ -63,3 +63,7 @@ export function dotGrid(
   }));
   return { diameter: 0.8 * cell, positions };
 }
+
+export function ringHole(diameter: number): number {
+  return Math.max(diameter * 0.55, diameter - 3.5);
+}

@@ -1,8 +1,13 @@
 import { memo, useId, type ReactNode } from 'react';
-import { Defs, Path, Pattern, Text, type PathProps } from 'react-native-svg';
+import { Defs, Path, Pattern, type PathProps } from 'react-native-svg';
 
 import { useLayout } from '@/theme/layout';
 import { usePalette, type Tone } from '@/theme/palette';
+
+import { ringHole } from './dotLayout';
+
+/** What marks inherit from their Svg. */
+export const DEFAULT_INK = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 export interface StrokeStyle {
   tone: Tone;
@@ -10,28 +15,25 @@ export interface StrokeStyle {
   dashed?: boolean;
   /** Square ends, for marks whose length matters. */
   flat?: boolean;
-  opacity?: number;
   testID?: string;
 }
 
-export function useStrokeProps({ tone, width = 1, dashed, flat, opacity, testID }: StrokeStyle): PathProps {
+/** Only what differs from `DEFAULT_INK`, since every prop is worked through again at each change of path. */
+export function useStrokeProps({ tone, width = 1, dashed, flat, testID }: StrokeStyle): PathProps {
   const { scale } = useLayout();
   return {
-    testID,
-    fill: 'none',
     stroke: usePalette()[tone],
     strokeWidth: width * scale,
-    strokeOpacity: opacity,
-    strokeLinecap: flat || dashed ? 'butt' : 'round',
-    strokeLinejoin: 'round',
-    strokeDasharray: dashed ? [5 * scale, 4 * scale] : undefined,
+    ...(testID && { testID }),
+    ...((flat || dashed) && { strokeLinecap: 'butt' }),
+    ...(dashed && { strokeDasharray: [5 * scale, 4 * scale] }),
   };
 }
 
-export function Stroke({ d, ...style }: StrokeStyle & { d: string }): ReactNode {
+export const Stroke = memo(function Stroke({ d, ...style }: StrokeStyle & { d: string }): ReactNode {
   const props = useStrokeProps(style);
   return d ? <Path d={d} {...props} /> : null;
-}
+});
 
 export interface FillStyle {
   tone: Tone;
@@ -74,12 +76,7 @@ export interface DotStyle {
   /** In points, before the window's scale. */
   diameter: number;
   hollow?: boolean;
-  opacity?: number;
   testID?: string;
-}
-
-export function ringHole(diameter: number): number {
-  return Math.max(diameter * 0.55, diameter - 3.5);
 }
 
 /** `d` is a run of `dotAt` pieces. */
@@ -91,28 +88,3 @@ export function DotInk({ d, diameter, hollow, ...style }: DotStyle & { d: string
     </>
   );
 }
-
-interface LetteringProps {
-  text: string;
-  x: number;
-  y: number;
-  anchor?: 'start' | 'middle' | 'end';
-  fill?: string;
-  size?: number;
-}
-
-/** One line of text, in the font of the group round it. It is redrawn only when it changes. */
-export const Lettering = memo(function Lettering({
-  text,
-  x,
-  y,
-  anchor = 'middle',
-  fill,
-  size,
-}: LetteringProps): ReactNode {
-  return (
-    <Text x={x} y={y} textAnchor={anchor} {...(fill && { fill })} {...(size && { fontSize: size })}>
-      {text}
-    </Text>
-  );
-});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Legend, type LegendEntry } from '@/components/plot/Legend';
@@ -95,11 +95,11 @@ function Sentence(): ReactNode {
   const sentence = useStore(powerStore, ({ analysis }) => describeResult(analysis, decimals));
   const isPredicting = useIsPredicting();
   return (
-    <View className="justify-center" style={{ minHeight: (isCompact ? 2.9 : 2.2) * plotFont }}>
+    <SteadyView className="justify-center" style={{ minHeight: (isCompact ? 2.9 : 2.2) * plotFont }}>
       <Txt testID="note-result" size={isCompact ? 12 : 14} centred tight>
         {isPredicting ? 'Make your prediction, then tap Simulate tests.' : sentence}
       </Txt>
-    </View>
+    </SteadyView>
   );
 }
 
@@ -131,7 +131,7 @@ export function PowerCard(): ReactNode {
     <PlotCard
       sideWidth={100}
       foot={
-        <View>
+        <SteadyView>
           <PowerLegend />
           <ViewTabs
             name="view"
@@ -140,7 +140,7 @@ export function PowerCard(): ReactNode {
             value={view}
             onChange={(next) => powerStore.setState({ view: next })}
           />
-        </View>
+        </SteadyView>
       }
     >
       <Measured>{(size) => <CurrentView size={size} />}</Measured>

@@ -14,6 +14,7 @@ import { decimalsToShow, formatFixed } from '@/utils/format';
 import { clamp, isWithin, spanAround, type Span } from '@/utils/numbers';
 
 const CURVE_REACH = 4.2;
+const STEPS_PER_SD = 9;
 /** An area smaller than this has no room for its name. */
 const LEAST_LABELLED_AREA = 0.06;
 
@@ -32,7 +33,7 @@ function rejectionSpans({ cutoffs }: TestAnalysis): Span[] {
 function traceNormal(normal: Normal, within: Span, axis: Span): { x: number; y: number }[] {
   const [low, high] = spanAround(normal.mean, CURVE_REACH * normal.sd);
   const span: Span = [Math.max(low, within[0]), Math.min(high, within[1])];
-  const steps = Math.ceil((12 * (span[1] - span[0])) / normal.sd);
+  const steps = Math.ceil((STEPS_PER_SD * (span[1] - span[0])) / normal.sd);
   return traceFunction((x) => normalDensity(x, normal), span, axis, steps);
 }
 

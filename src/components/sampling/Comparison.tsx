@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Panel } from '@/components/ui/Panel';
@@ -16,7 +16,7 @@ const CELLS = [1, 1, 0.75].map((flex) => ({ flex, textAlign: 'right' as const })
 
 function Row({ label, cells, tone }: { label: string; cells: string[]; tone: Tone }): ReactNode {
   return (
-    <View className="flex-row">
+    <SteadyView className="flex-row">
       <Txt variant="caption" tone={tone} tight style={{ flex: 1.4 }}>
         {label}
       </Txt>
@@ -25,7 +25,7 @@ function Row({ label, cells, tone }: { label: string; cells: string[]; tone: Ton
           {cell}
         </Txt>
       ))}
-    </View>
+    </SteadyView>
   );
 }
 
@@ -70,7 +70,7 @@ export function Comparison({ store }: { store: SamplingStore }): ReactNode {
   const { statistic } = WORDING[population.kind];
   return (
     <Panel testID="comparison">
-      <View className="gap-0.5 py-2.5">
+      <SteadyView className="gap-0.5 py-2.5">
         <Row label="" tone="muted" cells={['Mean', 'SD', 'Skew']} />
         <SummaryRow
           label="Population"
@@ -86,7 +86,7 @@ export function Comparison({ store }: { store: SamplingStore }): ReactNode {
             At every n, the true mean of x̄ is μ.
           </Txt>
         )}
-      </View>
+      </SteadyView>
     </Panel>
   );
 }

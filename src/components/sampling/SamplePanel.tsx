@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { XAxis } from '@/components/plot/axes';
 import { useFrame } from '@/components/plot/frame';
-import { XBarLabel } from '@/components/plot/Labels';
+import { Labels, X_BAR } from '@/components/plot/Labels';
 import { VerticalRule } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
 import { PlotHeading } from '@/components/plot/PlotHeading';
@@ -31,7 +31,9 @@ function SampleMean({ at, mu }: { at: number; mu: number }): ReactNode {
   return (
     <>
       <VerticalRule at={at} tone="yellow" width={2.5} />
-      <XBarLabel x={x(at) + side * 0.8 * font} y={top + 0.45 * font} tone="yellowText" />
+      <Labels
+        labels={[{ ...X_BAR, x: x(at) + side * 0.8 * font, y: top + 0.45 * font, tone: 'yellowText' }]}
+      />
     </>
   );
 }

@@ -17,11 +17,14 @@ import { roundTo, type Span } from '@/utils/numbers';
 
 import { DistributionPanel } from './DistributionPanel';
 import { DrawStory } from './DrawStory';
+import { STORY_MS } from './flights';
 import { layoutPanels } from './panelLayout';
 import { PopulationPanel } from './PopulationPanel';
 import { SamplePanel } from './SamplePanel';
 
-const STORY_MS = 1700;
+function useStableSpan([from, to]: Span): Span {
+  return useMemo(() => [from, to], [from, to]);
+}
 
 function Panels({ store, size }: { store: SamplingStore; size: Size }): ReactNode {
   const { run, earlier, params } = useStore(store);
@@ -34,9 +37,8 @@ function Panels({ store, size }: { store: SamplingStore; size: Size }): ReactNod
     () => layoutPanels(size, plotFont, population.kind, params.zoom),
     [size, plotFont, population.kind, params.zoom],
   );
-  const whole = useMemo(() => fullAxis(plan), [plan]);
-  const [from, to] = params.zoom ? zoomAxis(run, earlier) : whole;
-  const axis = useMemo((): Span => [from, to], [from, to]);
+  const whole = useStableSpan(fullAxis(plan));
+  const axis = useStableSpan(params.zoom ? zoomAxis(run, earlier) : whole);
   const outline = earlier && outlineOf(earlier, run);
   const top = topCount(run, outline);
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Legend, type LegendEntry } from '@/components/plot/Legend';
@@ -35,7 +35,7 @@ function Reading({
   const { arrangement, isCompact } = useLayout();
   const isBeside = arrangement === 'short';
   return (
-    <View>
+    <SteadyView>
       <Txt
         testID="scatter-reading"
         variant="strong"
@@ -48,7 +48,7 @@ function Reading({
         {headline}
       </Txt>
       <Legend upright={isBeside} entries={entries} />
-    </View>
+    </SteadyView>
   );
 }
 
@@ -58,7 +58,7 @@ function CorrelationReading(): ReactNode {
   const pushing = (sign: number): number =>
     centre ? drawing.points.filter((point) => pushOnR(point, centre) === sign).length : 0;
   return (
-    <View className="pb-2">
+    <SteadyView className="pb-2">
       <Reading
         headline={describeFit(fit)}
         entries={[
@@ -67,7 +67,7 @@ function CorrelationReading(): ReactNode {
           pushing(0) > 0 && { label: 'Neither', tone: 'muted', swatch: 'dot' },
         ]}
       />
-    </View>
+    </SteadyView>
   );
 }
 

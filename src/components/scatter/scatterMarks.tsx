@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useFrame, useYScale } from '@/components/plot/frame';
 import { Stroke } from '@/components/plot/ink';
-import { Labels, XBarLabel } from '@/components/plot/Labels';
+import { Labels, X_BAR } from '@/components/plot/Labels';
 import { Boxes, Dots, Segments, StraightLine, type Box } from '@/components/plot/marks';
 import { px } from '@/components/plot/paths';
 import { CANVAS, handlePoints, lineOfHandles, pushOnR } from '@/models/scatter';
@@ -48,8 +48,12 @@ export function MeanLines({ centre }: { centre: Point }): ReactNode {
         width={1.3}
         dashed
       />
-      <XBarLabel x={x(centre.x)} y={top - 0.55 * font} tone="muted" />
-      <Labels labels={[{ text: 'ȳ', x: right + 0.65 * font, y: y(centre.y), tone: 'muted' }]} />
+      <Labels
+        labels={[
+          { ...X_BAR, x: x(centre.x), y: top - 0.55 * font, tone: 'muted' },
+          { text: 'ȳ', x: right + 0.65 * font, y: y(centre.y), tone: 'muted' },
+        ]}
+      />
     </>
   );
 }

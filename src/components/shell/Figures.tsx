@@ -1,43 +1,47 @@
-/** @jsxImportSource react */
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, memo, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { SteadyView } from '@/components/ui/steady';
 import { TARGET_SIZE } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import { textWidth } from '@/theme/fonts';
 import { useLayout } from '@/theme/layout';
 import type { Tone } from '@/theme/palette';
 
-export interface Figure {
+interface Figure {
   name: string;
   label: string;
   value: string;
   tone?: Tone;
 }
 
-const styles = StyleSheet.create({ column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' } });
+// The values bypass their columns, so a step of a drag changes five strings and renders no view.
+const FiguresContext = createContext<Figure[]>([]);
 
-const FigureColumn = memo(function FigureColumn({
+function Value({ index }: { index: number }): ReactNode {
+  return useContext(FiguresContext)[index].value;
+}
+
+const Column = memo(function Column({
+  index,
   name,
   label,
-  value,
   tone,
-  room,
-}: Figure & { room: number }): ReactNode {
+  size,
+}: Omit<Figure, 'value'> & { index: number; size: number }): ReactNode {
   const { isCompact } = useLayout();
-  const size = isCompact ? Math.min(20, room / 3.4) : 27;
   return (
-    <View style={styles.column}>
+    <View className="flex-1 items-center justify-end">
       <Txt
         testID={`stat-${name}`}
         variant="strong"
-        size={Math.min(size, room / textWidth(value, 1))}
+        size={size}
         tone={tone}
         tight
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {value}
+        <Value index={index} />
       </Txt>
       <Txt variant="caption" size={isCompact ? 11.5 : 13} tight numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -47,18 +51,25 @@ const FigureColumn = memo(function FigureColumn({
 });
 
 /** The key figures above a plot. A long value shrinks to its column. */
-export function Figures({ figures }: { figures: (Figure | false)[] }): ReactNode {
+export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   const { stageWidth, arrangement, isCompact, scale, plotFont } = useLayout();
-  const shown = figures.filter((figure) => !!figure);
   const backButton = arrangement === 'short' ? TARGET_SIZE - 6 : 0;
-  const room = ((stageWidth - backButton) / shown.length - 8) / scale;
+  const room = ((stageWidth - backButton) / figures.length - 8) / scale;
+  const fullSize = isCompact ? Math.min(20, room / 3.4) : 27;
   return (
-    <View
-      style={{ flexDirection: 'row', marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}
-    >
-      {shown.map((figure) => (
-        <FigureColumn key={figure.name} {...figure} room={room} />
-      ))}
-    </View>
+    <FiguresContext value={figures}>
+      <SteadyView
+        style={{ flexDirection: 'row', marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}
+      >
+        {figures.map(({ value, ...figure }, index) => (
+          <Column
+            key={figure.name}
+            {...figure}
+            index={index}
+            size={Math.min(fullSize, room / textWidth(value, 1))}
+          />
+        ))}
+      </SteadyView>
+    </FiguresContext>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 
 import { Icon } from './Icon';
 import { Txt } from './Txt';
@@ -8,7 +8,7 @@ import { useAnnouncement } from './useAnnouncement';
 export function Note({ name, children }: { name: string; children: string }): ReactNode {
   useAnnouncement(children, { onMount: true });
   return (
-    <View
+    <SteadyView
       testID={`note-${name}`}
       className="flex-row items-center gap-2 rounded-control border border-yellow px-3 py-1"
     >
@@ -16,6 +16,6 @@ export function Note({ name, children }: { name: string; children: string }): Re
       <Txt variant="caption" tone="yellowText" tight style={{ flex: 1 }}>
         {children}
       </Txt>
-    </View>
+    </SteadyView>
   );
 }

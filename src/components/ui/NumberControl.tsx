@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 
 import { useLayout } from '@/theme/layout';
 import type { SliderTrack } from '@/utils/sliderTrack';
@@ -47,7 +47,7 @@ export function NumberControl({
   const isInline = arrangement === 'portrait';
 
   const sliderRow = (
-    <View className={`flex-row items-center gap-1.5 ${isInline ? 'flex-1' : ''}`}>
+    <SteadyView className={`flex-row items-center gap-1.5 ${isInline ? 'flex-1' : ''}`}>
       <IconButton
         name={`${name}-down`}
         label={`Decrease ${label}`}
@@ -85,7 +85,7 @@ export function NumberControl({
         disabled={shown >= range.max}
         onPress={() => step(1)}
       />
-    </View>
+    </SteadyView>
   );
   const caption =
     isInline && isCompact ? (
@@ -99,14 +99,14 @@ export function NumberControl({
   return (
     <NumberFields fields={[{ name, label, symbol, value: shown, range, onChange: change }]}>
       {([input]) => (
-        <View className="gap-1">
-          <View className="flex-row items-center gap-1.5">
+        <SteadyView className="gap-1">
+          <SteadyView className="flex-row items-center gap-1.5">
             {caption}
             {isInline && sliderRow}
             {input}
-          </View>
+          </SteadyView>
           {!isInline && sliderRow}
-        </View>
+        </SteadyView>
       )}
     </NumberFields>
   );

@@ -1,5 +1,6 @@
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { Platform, View, type KeyboardTypeOptions } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
+import { Platform, type KeyboardTypeOptions } from 'react-native';
 
 import { textWidth } from '@/theme/fonts';
 import { useLayout } from '@/theme/layout';
@@ -94,7 +95,7 @@ export function NumberFields({ fields, children }: Props): ReactNode {
     ? complaint
     : undefined;
   return (
-    <View>
+    <SteadyView>
       {children(
         fields.map((field) => (
           <NumberInput
@@ -106,7 +107,7 @@ export function NumberFields({ fields, children }: Props): ReactNode {
         )),
       )}
       {current && <Problem name={current.name} message={current.message} />}
-    </View>
+    </SteadyView>
   );
 }
 
@@ -123,7 +124,7 @@ export function FieldRow({
   return (
     <NumberFields fields={fields}>
       {(inputs) => (
-        <View className="flex-row items-center gap-2">
+        <SteadyView className="flex-row items-center gap-2">
           {title && (
             <Txt style={{ flexGrow: 1 }} tight>
               {title}
@@ -138,7 +139,7 @@ export function FieldRow({
             </Fragment>
           ))}
           {children}
-        </View>
+        </SteadyView>
       )}
     </NumberFields>
   );

@@ -7,9 +7,11 @@ import { createStore, useStore } from 'zustand';
 import { useLayout } from '@/theme/layout';
 import { ThemedRoot } from '@/theme/ThemedRoot';
 
+import { phaseOf } from '@/utils/phase';
+
 import { Button, IconButton, type ButtonProps } from './Button';
 import { Txt } from './Txt';
-import { phaseOf, useProgress } from './useProgress';
+import { useProgress } from './useProgress';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { SteadyView } from '@/components/ui/steady';
 
 /** A small outlined card among the controls. */
 export function Panel({
@@ -12,11 +12,11 @@ export function Panel({
   children: ReactNode;
 }): ReactNode {
   return (
-    <View
+    <SteadyView
       testID={testID}
       className={`rounded-panel border px-3.5 ${featured ? 'border-accent' : 'border-surface'}`}
     >
       {children}
-    </View>
+    </SteadyView>
   );
 }

@@ -1,6 +1,6 @@
 import './slider.css';
 
-import { useRef, type CSSProperties, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 
 import { useLayout } from '@/theme/layout';
 
@@ -22,60 +22,85 @@ interface Press {
   waiting?: number;
 }
 
-/** The community slider has no keyboard support on the web, so the browser's own takes its place. */
-export function Slider({
-  name,
-  label,
-  valueText,
-  stop,
-  lastStop,
-  onSlide,
-  onRelease,
-  onStep,
-}: SliderProps): ReactNode {
-  const { scale } = useLayout();
-  const press = useRef<Press>(undefined);
+function showStop(input: HTMLInputElement, { stop, lastStop, valueText }: SliderProps): void {
+  input.valueAsNumber = stop;
+  input.setAttribute('aria-valuetext', valueText);
+  input.style.backgroundSize = `${(100 * stop) / lastStop}% 0.2em, 100% 0.2em`;
+}
+
+/** A drag's events stop at the element, since React and its responder system search the whole tree for each. */
+function listen(input: HTMLInputElement, latest: RefObject<SliderProps>, signal: AbortSignal): void {
+  const on = <Name extends keyof HTMLElementEventMap>(
+    name: Name,
+    handle: (event: HTMLElementEventMap[Name]) => void,
+  ): void => input.addEventListener(name, handle, { signal, passive: name === 'touchmove' });
+
+  let press: Press | undefined;
   const goLive = (): void => {
-    const waiting = press.current?.waiting;
-    press.current = { isLive: true, startX: 0 };
-    if (waiting !== undefined) onSlide(waiting);
+    const waiting = press?.waiting;
+    press = { isLive: true, startX: 0 };
+    if (waiting !== undefined) latest.current.onSlide(waiting);
   };
   const release = (): void => {
-    press.current = undefined;
-    onRelease();
+    press = undefined;
+    latest.current.onRelease();
+    showStop(input, latest.current);
   };
+
+  for (const name of ['pointermove', 'touchmove', 'input'] as const)
+    on(name, (event) => event.stopPropagation());
+  on(
+    'pointerdown',
+    ({ pointerType, clientX }) => (press = { isLive: pointerType === 'mouse', startX: clientX }),
+  );
+  on('pointermove', ({ clientX }) => {
+    if (press?.isLive === false && Math.abs(clientX - press.startX) > DRAG_SLOP) goLive();
+  });
+  on('pointerup', () => {
+    goLive();
+    release();
+  });
+  on('pointercancel', release);
+  on('input', () => {
+    if (press?.isLive === false) {
+      press.waiting = input.valueAsNumber;
+      return showStop(input, latest.current);
+    }
+    latest.current.onSlide(input.valueAsNumber);
+    if (!press) release();
+  });
+  on('keydown', (event) => {
+    const direction = ARROWS[event.key];
+    if (!direction) return;
+    event.preventDefault();
+    latest.current.onStep(direction);
+  });
+}
+
+/** The community slider has no keyboard support on the web, so the browser's own takes its place. */
+export function Slider(props: SliderProps): ReactNode {
+  const { name, label, lastStop } = props;
+  const { scale } = useLayout();
+  const input = useRef<HTMLInputElement>(null);
+  const latest = useRef(props);
+  useLayoutEffect(() => {
+    latest.current = props;
+    showStop(input.current!, props);
+  }, [props]);
+  useEffect(() => {
+    const listening = new AbortController();
+    listen(input.current!, latest, listening.signal);
+    return () => listening.abort();
+  }, []);
   return (
     <input
+      ref={input}
       type="range"
       className="slider"
       data-testid={`slider-${name}`}
       aria-label={label}
-      aria-valuetext={valueText}
       max={lastStop}
-      value={stop}
-      style={{ '--filled': `${(100 * stop) / lastStop}%`, fontSize: 22 * scale } as CSSProperties}
-      onPointerDown={({ pointerType, clientX }) =>
-        (press.current = { isLive: pointerType === 'mouse', startX: clientX })
-      }
-      onPointerMove={({ clientX }) => {
-        if (press.current?.isLive === false && Math.abs(clientX - press.current.startX) > DRAG_SLOP) goLive();
-      }}
-      onPointerUp={() => {
-        goLive();
-        release();
-      }}
-      onPointerCancel={release}
-      onChange={({ target }) => {
-        if (press.current?.isLive === false) press.current.waiting = target.valueAsNumber;
-        else onSlide(target.valueAsNumber);
-        if (!press.current) onRelease();
-      }}
-      onKeyDown={(event) => {
-        const direction = ARROWS[event.key];
-        if (!direction) return;
-        event.preventDefault();
-        onStep(direction);
-      }}
+      style={{ fontSize: 22 * scale }}
     />
   );
 }

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { useContext, type ReactNode } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
@@ -5,6 +6,7 @@ import { FONTS } from '@/theme/fonts';
 import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
 import { SchemeContext, usePalette } from '@/theme/palette';
 
+import { registered } from './registered';
 import { TARGET_SIZE } from './Touchable';
 import { Txt } from './Txt';
 import { useAnnouncement } from './useAnnouncement';
@@ -19,6 +21,16 @@ interface Props extends TextInputProps {
 export function TextField({ name, label, hasProblem, style, ...rest }: Props): ReactNode {
   const palette = usePalette();
   const { scale } = useLayout();
+  const look = registered({
+    height: TARGET_SIZE * scale,
+    paddingVertical: 0,
+    borderWidth: 1,
+    borderRadius: 12,
+    borderColor: hasProblem ? palette.yellow : palette.outline,
+    color: palette.text,
+    fontFamily: FONTS.bold,
+    fontSize: 16 * scale,
+  });
   return (
     <TextInput
       testID={`field-${name}`}
@@ -31,17 +43,7 @@ export function TextField({ name, label, hasProblem, style, ...rest }: Props): R
       returnKeyType="done"
       keyboardAppearance={useContext(SchemeContext)}
       maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-      style={{
-        height: TARGET_SIZE * scale,
-        paddingVertical: 0,
-        borderWidth: 1,
-        borderRadius: 12,
-        borderColor: hasProblem ? palette.yellow : palette.outline,
-        color: palette.text,
-        fontFamily: FONTS.bold,
-        fontSize: 16 * scale,
-        ...style,
-      }}
+      style={[look, style]}
       {...rest}
     />
   );

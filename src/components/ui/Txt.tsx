@@ -1,11 +1,16 @@
 /** @jsxImportSource react */
 
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONTS } from '@/theme/fonts';
 import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
 import { usePalette, type Tone } from '@/theme/palette';
+
+import { registered } from './registered';
+import { steady } from './steady';
+
+const SteadyText = steady(Text);
 
 const VARIANTS = {
   title: { font: FONTS.display, size: 21 },
@@ -25,33 +30,6 @@ interface Props extends Omit<TextProps, 'className'> {
   style?: TextStyle;
 }
 
-// Figures change at every step of a drag, and a registered style costs far less to apply than an inline one.
-const registered = new Map<string, TextStyle>();
-
-function typeStyle(
-  fontFamily: string,
-  fontSize: number,
-  lineHeight: number,
-  color: string,
-  centred?: boolean,
-): TextStyle {
-  const key = `${fontFamily} ${fontSize} ${lineHeight} ${color} ${centred}`;
-  const style =
-    registered.get(key) ??
-    StyleSheet.create({
-      text: {
-        fontFamily,
-        fontSize,
-        lineHeight,
-        color,
-        fontVariant: ['tabular-nums'],
-        textAlign: centred ? 'center' : undefined,
-      },
-    }).text;
-  registered.set(key, style);
-  return style;
-}
-
 export function Txt({ variant = 'body', tone, size, centred, tight, style, ...rest }: Props): ReactNode {
   const palette = usePalette();
   const { scale, fontScale } = useLayout();
@@ -60,14 +38,22 @@ export function Txt({ variant = 'body', tone, size, centred, tight, style, ...re
   const largest = tight ? TIGHT_FONT_SCALE : 2;
   // Android caps the size of the letters but not the height of their line.
   const lineCap = Platform.OS === 'android' ? Math.min(1, largest / fontScale) : 1;
-  return (
-    <Text
-      maxFontSizeMultiplier={largest}
-      style={[
-        typeStyle(VARIANTS[variant].font, fontSize, Math.round(1.33 * fontSize * lineCap), colour, centred),
-        style,
-      ]}
-      {...rest}
-    />
+  // iOS shrinks the letters but not a fixed line, so text that must fit could end at its smallest size.
+  const isLineFree = Platform.OS === 'ios' && rest.adjustsFontSizeToFit;
+  const lineHeight = isLineFree ? undefined : Math.round(1.33 * fontSize * lineCap);
+  const styles = useMemo(
+    () => [
+      registered({
+        fontFamily: VARIANTS[variant].font,
+        fontSize,
+        lineHeight,
+        color: colour,
+        fontVariant: ['tabular-nums'],
+        textAlign: centred ? 'center' : undefined,
+      }),
+      style,
+    ],
+    [variant, fontSize, lineHeight, colour, centred, style],
   );
+  return <SteadyText maxFontSizeMultiplier={largest} style={styles} {...rest} />;
 }

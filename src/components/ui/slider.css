@@ -7,8 +7,10 @@ input.slider {
   cursor: pointer;
   touch-action: pan-y;
   contain: strict;
-  background: linear-gradient(to right, var(--accent) var(--filled), var(--surface) var(--filled)) center /
-    100% 0.2em no-repeat;
+  margin: 0;
+  background:
+    linear-gradient(var(--accent) 0 0) left no-repeat,
+    linear-gradient(var(--surface) 0 0) left no-repeat;
 }
 
 input.slider::-webkit-slider-thumb {
