@@ -6,7 +6,14 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, useColorScheme, useWindowDimensions, View } from 'react-native';
+import {
+  Appearance,
+  KeyboardAvoidingView,
+  Platform,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -60,6 +67,10 @@ export function App(): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   useEffect(() => void loadSettings(), []);
+  // Scroll indicators and selection handles are the system's own, and must suit the chosen theme too.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   if (!isLoaded || !(areFontsLoaded || fontError)) return null;
   return (

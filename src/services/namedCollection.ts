@@ -38,7 +38,9 @@ export function namedCollection<T extends Named>({ list, edit }: Collection<T>):
       edit((records) => {
         const other = namesake(records, record, overwrite);
         if (!other) return { add: [record] };
-        return { patch: { id: other.id, fields: { ...record, id: other.id, createdAt: other.createdAt } } };
+        // A record with only one date takes the new one, so that the list shows when it was last saved.
+        const { createdAt } = 'updatedAt' in record ? other : record;
+        return { patch: { id: other.id, fields: { ...record, id: other.id, createdAt } } };
       }),
     rename: (id, name, overwrite) =>
       edit((records) => {

@@ -42,9 +42,9 @@ export function sampleSd({ count, squares }: Moments): number {
   return count < 2 ? NaN : Math.sqrt(squares / (count - 1));
 }
 
-/** The third standardised moment. It is NaN when the values have no spread. */
+/** The third standardised moment. It is NaN for fewer than three values, and for values with no spread. */
 export function skewness(moments: Moments): number {
-  return moments.cubes / moments.count / populationSd(moments) ** 3;
+  return moments.count < 3 ? NaN : moments.cubes / moments.count / populationSd(moments) ** 3;
 }
 
 export function bernoulliSd(p: number): number {

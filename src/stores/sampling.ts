@@ -55,7 +55,9 @@ function createSamplingStore(defaults: SamplingParams): SamplingStore {
       preview(change) {
         if (isEmpty() && alters(get().params, change)) apply(change);
       },
-      request(change) {
+      request(latest) {
+        // One tap can apply a typed n and step p, and the question must cover both.
+        const change = { ...get().pending, ...latest };
         if (!alters(get().params, change)) set({ pending: undefined });
         else if (isEmpty()) apply(change);
         else set({ pending: change });

@@ -29,13 +29,12 @@ interface ScatterState {
   active?: { index: number; phase: 'held' | 'dragging' };
 }
 
+const FIRST_LOOK = { isDeleting: false, view: 'fit', handles: [50, 50], revealsBest: false } as const;
+
 export const scatterStore = createStore<ScatterState>(() => ({
   drawing: EMPTY_DRAWING,
   fit: leastSquares([]),
-  isDeleting: false,
-  view: 'fit',
-  handles: [50, 50],
-  revealsBest: false,
+  ...FIRST_LOOK,
 }));
 const { getState, setState } = scatterStore;
 
@@ -76,5 +75,5 @@ export function moveHandle(index: number, height: number): void {
 
 export function loadScatter(setup: ScatterSetup): void {
   editDrawing((drawing) => loadSetup(drawing, setup));
-  setState({ isDeleting: false, view: 'fit' });
+  setState(FIRST_LOOK);
 }

@@ -15,6 +15,7 @@ export interface Layout {
   fontScale: number;
   plotFont: number;
   gutter: number;
+  cardRadius: number;
   width: number;
   controlsWidth: number;
   /** In portrait the controls get a fixed height, so that nothing in them can move the plot under a finger. */
@@ -41,6 +42,7 @@ export function layoutFor(width: number, height: number, fontScale: number): Lay
     fontScale,
     plotFont: (isCompact ? 11.5 : 13) * scale * clamp(fontScale, 1, TIGHT_FONT_SCALE),
     gutter,
+    cardRadius: isCompact ? 28 : 35 * scale,
     width,
     controlsWidth,
     controlsHeight: clamp(0.56 * height - 240, 104, 340 * scale),

@@ -101,6 +101,23 @@ test('Your line is dragged by its handles, down to the least possible sum', asyn
   await app.expectStats({ n: '3', r: '1.000' });
 });
 
+test('a new plot hides the best fit from Your line again', async ({ app }) => {
+  await app.open('/regression');
+  await app.tap('action-offer', 'choice-view-yours', 'toggle-line');
+  await expect(app.get('mark-line')).toHaveCount(1);
+  await app.tap('action-presets', 'choice-preset-anscombe', 'choice-view-yours');
+  await expect(app.get('mark-line')).toHaveCount(0);
+});
+
+test('the editor catches up with a dragged point while the finger rests', async ({ app }) => {
+  await placeDiagonal(app, '/regression');
+  const [from, to] = [await app.onCanvas(30, 30), await app.onCanvas(60, 80)];
+  await app.down(from);
+  await app.move(from, to);
+  await expect(app.get('field-x')).toHaveValue('60');
+  await expect(app.get('field-y')).toHaveValue('80');
+});
+
 test('check 9: a guess reveals r and the error, and is recorded once', async ({ app }) => {
   await app.open('/correlation');
   await app.tap('action-open-guess');

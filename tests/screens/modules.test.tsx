@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
+import { DEFAULT_PROPORTIONS } from '@/config/populations';
 import { guessStore } from '@/stores/guess';
 import { samplingStores } from '@/stores/sampling';
 import { isDragInProgress } from '@/stores/scatterTouch';
@@ -10,6 +11,9 @@ import { launch, press, settle, stat, touchCanvas, type } from '../support/nativ
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const HIDDEN = { includeHiddenElements: true };
+
+// Lets the last test’s dialog fade out, which the next one would wait for on iOS.
+beforeEach(() => jest.advanceTimersByTime(400));
 
 test('CLT means draws, tells the story of one draw, and announces the result', async () => {
   await launch('means');
@@ -50,8 +54,37 @@ test('two overlays raised by one tap are shown one after the other', async () =>
   await press('action-save');
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   await press('action-confirm');
+  await wait(400);
   expect(screen.getByTestId('field-name')).toBeTruthy();
   expect(screen.getByTestId('field-n', HIDDEN)).toHaveDisplayValue('30');
+});
+
+test('a typed n and a step of p in one tap are both applied', async () => {
+  samplingStores.cltProp.getState().load({ ...DEFAULT_PROPORTIONS, n: 20, p: 0.5 });
+  samplingStores.cltProp.getState().draw(10);
+  await launch('proportions');
+  type('n', '80');
+  await press('action-p-up', 'action-confirm');
+  expect(screen.getByTestId('field-n')).toHaveDisplayValue('80');
+  expect(screen.getByTestId('field-p')).toHaveDisplayValue('0.51');
+});
+
+test('a complaint does not come back with the value that it was about', async () => {
+  await launch('coverage');
+  type('n', 'abc');
+  fireEvent(screen.getByTestId('field-n'), 'submitEditing');
+  expect(screen.getByTestId('problem-n')).toBeTruthy();
+  await press('action-n-up', 'action-n-down');
+  expect(screen.queryByTestId('problem-n')).toBeNull();
+});
+
+test('Simulate 1 gives its verdict once the bar has grown', async () => {
+  await launch('coverage');
+  await press('action-simulate-1');
+  expect(screen.getByTestId('interval-caption')).not.toHaveTextContent(/captures|misses/);
+  await wait(1500);
+  expect(screen.getByTestId('interval-caption')).toHaveTextContent(/Margin .* (captures|misses) 100/);
+  await press('action-reset');
 });
 
 test('a plot squeezed flat by the keyboard still draws', async () => {

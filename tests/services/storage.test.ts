@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { DEFAULT_COVERAGE } from '@/models/coverage';
 import { nameProblem } from '@/models/names';
 import { NameTakenError } from '@/services/namedCollection';
 import { createStorage } from '@/services/storage';
@@ -59,6 +60,20 @@ describe('names', () => {
     const later = { points: [], updatedAt: '2027-02-01T00:00:00.000Z' };
     expect(await plots.save(plotRecord('a', { ...later, createdAt: later.updatedAt }), true)).toEqual([
       plotRecord('a', { ...later, id: 'id-A' }),
+    ]);
+  });
+
+  test('an overwritten preset takes the new date, since it has no other', async () => {
+    const preset = (id, createdAt) => ({
+      id,
+      name: 'A',
+      createdAt,
+      module: 'coverage',
+      params: DEFAULT_COVERAGE,
+    });
+    const { presets } = open({ presets: [preset('old', '2027-01-01T00:00:00.000Z')] });
+    expect(await presets.save(preset('new', '2027-02-01T00:00:00.000Z'), true)).toEqual([
+      preset('old', '2027-02-01T00:00:00.000Z'),
     ]);
   });
 

@@ -13,7 +13,7 @@ import { PageTitle } from './TabPage';
 
 function ModuleCard({ module }: { module: ModuleId }): ReactNode {
   const { open } = useRoutes();
-  const { arrangement, isCompact, scale } = useLayout();
+  const { arrangement, isCompact, scale, cardRadius } = useLayout();
   const { title, blurb, path } = MODULES[module];
   const isShort = arrangement === 'short';
   return (
@@ -22,7 +22,7 @@ function ModuleCard({ module }: { module: ModuleId }): ReactNode {
       label={`${title}: ${blurb}`}
       onPress={() => open(module)}
       className={`flex-1 border border-surface ${isShort ? 'flex-row gap-3' : 'gap-2'}`}
-      style={{ borderRadius: isCompact ? 28 : 35 * scale, padding: isCompact ? 14 : 21 * scale }}
+      style={{ borderRadius: cardRadius, padding: isCompact ? 14 : 21 * scale }}
     >
       <View style={isShort ? { width: '34%' } : { flexGrow: 1, minHeight: 36 }}>
         <ModuleArt module={module} />

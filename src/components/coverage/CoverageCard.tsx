@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { Legend } from '@/components/plot/Legend';
 import { PlotCard } from '@/components/shell/PlotCard';
+import { useStory } from '@/components/shell/useStory';
 import { Measured } from '@/components/ui/Measured';
 import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -13,6 +14,7 @@ import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
 
 import { IntervalStack } from './IntervalStack';
+import { STORY_MS } from './intervalStory';
 import { RunningCoverage } from './RunningCoverage';
 import { describeInterval, describeMethod } from './wording';
 
@@ -27,7 +29,10 @@ function Caption(): ReactNode {
   const decimals = useDecimals();
   const { plotFont, isCompact } = useLayout();
   const estimate = run.recent[inspected ?? (run.lastBatch === 1 ? 0 : -1)];
-  const working = estimate && describeInterval(run, estimate, level, decimals);
+  const isGrowing = useStory(run, STORY_MS) > 0 && inspected === undefined;
+  const [formula, verdict] = estimate ? describeInterval(run, estimate, level, decimals) : [];
+  // The verdict waits for the bar, in a line that is kept for it.
+  const working = formula && `${formula}\n${isGrowing ? '…' : verdict}`;
   useAnnouncement(inspected === undefined ? undefined : working);
   return (
     <SteadyView className="justify-center" style={{ minHeight: (isCompact ? 3.1 : 3.5) * plotFont }}>

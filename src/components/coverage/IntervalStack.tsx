@@ -6,21 +6,14 @@ import { marginsFor } from '@/components/plot/frame';
 import { Boxes, VerticalRule } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
 import { headingHeight, PlotHeading } from '@/components/plot/PlotHeading';
+import { describeSample } from '@/components/shell/describeSample';
 import { useStory } from '@/components/shell/useStory';
 import type { Size } from '@/components/ui/Measured';
-import { coverageAxis, intervalAt, SHOWN_INTERVALS, truthOf, type CoverageRun } from '@/models/coverage';
-import { sum } from '@/stats/summary';
+import { coverageAxis, intervalAt, SHOWN_INTERVALS, truthOf } from '@/models/coverage';
 import { coverageStore, inspectInterval } from '@/stores/coverage';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
-import {
-  formatCount,
-  formatCountOf,
-  formatFixed,
-  formatPercent,
-  formatPlain,
-  formatSpread,
-} from '@/utils/format';
+import { formatCount, formatCountOf, formatPercent, formatPlain } from '@/utils/format';
 
 import { GrowingInterval, IntervalBars } from './intervalMarks';
 import { STORY_MS } from './intervalStory';
@@ -35,14 +28,6 @@ const TOUCH = {
   onDown: ({ y }: { y: number }) => inspectInterval(Math.floor(y)),
   onMove: ({ y }: { y: number }) => inspectInterval(Math.floor(y)),
 };
-
-function describeSample({ setup, recent: [latest], lastSample }: CoverageRun, decimals: number): string {
-  if (!latest) return `n = ${setup.n} · none drawn yet`;
-  const estimate = formatFixed(latest.value, decimals);
-  return setup.kind === 'mean'
-    ? `x̄ = ${estimate} · s = ${formatSpread(latest.sd, decimals)}`
-    : `${sum(lastSample)} of ${setup.n} · p̂ = ${estimate}`;
-}
 
 export function IntervalStack({ size: { width, height } }: { size: Size }): ReactNode {
   const { run, level, inspected } = useStore(coverageStore);
@@ -67,7 +52,7 @@ export function IntervalStack({ size: { width, height } }: { size: Size }): Reac
   const stripHeight = Math.round(Math.max(1.7 * plotFont, 0.085 * height));
   const stackHeight = height - stripHeight - (hasSampleHeading ? 2 : 1) * headingHeight(plotFont);
   const margins = { ...marginsFor(plotFont, 'x'), left: 1.2 * plotFont, right: 1.2 * plotFont, top: 4 };
-  const sample = describeSample(run, decimals);
+  const sample = describeSample(run.lastSample, setup.kind, setup.n, decimals);
 
   return (
     <>

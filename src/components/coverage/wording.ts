@@ -26,7 +26,7 @@ export function describeInterval(
   estimate: Estimate,
   level: Level,
   decimals: number,
-): string {
+): [formula: string, verdict: string] {
   const { setup } = run;
   const { lo, hi, margin, outcome } = intervalAt(run, estimate, level);
   const shown = (value: number): string => formatFixed(value, decimalsToShow(margin, decimals));
@@ -36,5 +36,8 @@ export function describeInterval(
       ? `x̄ ± t*·s/√n = ${shown(estimate.value)} ± ${multiplier} × ${formatSpread(estimate.sd, decimals)}/√${setup.n}`
       : `p̂ ± z*·√(p̂(1−p̂)/n) = ${shown(estimate.value)} ± ${multiplier} × ${formatSpread(estimate.se, decimals)}`;
   const verdict = outcome === 'hit' ? 'captures' : 'misses';
-  return `${working}\nMargin ${shown(margin)}: ${shown(lo)} to ${shown(hi)} ${verdict} ${formatPlain(truthOf(setup))}`;
+  return [
+    working,
+    `Margin ${shown(margin)}: ${shown(lo)} to ${shown(hi)} ${verdict} ${formatPlain(truthOf(setup))}`,
+  ];
 }

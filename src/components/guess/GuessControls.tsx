@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -20,7 +20,8 @@ const RECENT = 3;
 const TRACK = linearTrack(CORRELATION.min, CORRELATION.max, 10 ** -CORRELATION.decimals);
 
 function RecentGuesses(): ReactNode {
-  const history = useStore(guessStore, (state) => state.history);
+  // The new row can wait a frame for the reveal.
+  const history = useDeferredValue(useStore(guessStore, (state) => state.history));
   if (history.length === 0) return null;
   return (
     <View>

@@ -7,6 +7,7 @@ import { Dots, Segments } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
 import { useLayout } from '@/theme/layout';
 import { formatFixed } from '@/utils/format';
+import { clamp } from '@/utils/numbers';
 
 export const R_TICKS = [-1, -0.5, 0, 0.5, 1];
 const MARK_HEIGHT = 0.25;
@@ -19,7 +20,7 @@ interface Props {
 function Captions({ guess, trueR }: Props): ReactNode {
   const { x, top, font } = useFrame();
   // Each word leans away from the other, and the pair stays far enough from the ends to fit.
-  const middle = Math.min(x(1) - 3.4 * font, Math.max(x(-1) + 3.4 * font, x((guess + trueR) / 2)));
+  const middle = clamp(x((guess + trueR) / 2), x(-1) + 3.4 * font, x(1) - 3.4 * font);
   const gap = Math.max(2 * font, Math.abs(x(guess) - x(trueR)) / 2);
   const side = guess < trueR ? -1 : 1;
   const y = top + 0.7 * font;

@@ -5,11 +5,7 @@ import { commitTyping } from '@/components/ui/typing';
 
 import { claimTouches } from './claimTouches';
 import { useFrame, useYScale } from './frame';
-
-interface Position {
-  x: number;
-  y: number;
-}
+import type { Position } from './paths';
 
 /** Positions are in data units. */
 export interface TouchHandlers {

@@ -114,20 +114,21 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
   ].filter(({ cutoff }) => Number.isFinite(cutoff));
   const anchorFor = (side: number): Label['anchor'] => (side < 0 ? 'end' : 'start');
 
-  const cutoffLabels = sides.map(({ cutoff, side }): Label => {
+  const room =
+    sides.length === 1 ? right - left : Math.min(x(underNull.mean) - left, right - x(underNull.mean));
+  const wordings = sides.map(({ cutoff, side }) => {
     const value = formatFixed(cutoff, decimalsToShow(underNull.sd, decimals));
-    const [full, brief] =
-      side < 0 ? [`← Reject H₀ below ${value}`, `← ${value}`] : [`Reject H₀ above ${value} →`, `${value} →`];
-    const room =
-      sides.length === 1 ? right - left : Math.min(x(underNull.mean) - left, right - x(underNull.mean));
-    const start = side * Math.max(side * x(cutoff) - 2 * font, side * x(underNull.mean) + 0.4 * font);
-    return {
-      text: textWidth(full, font) < room - font ? full : brief,
-      x: start,
-      y: top + 0.5 * font,
-      anchor: anchorFor(side),
-    };
+    return side < 0
+      ? { full: `← Reject H₀ below ${value}`, brief: `← ${value}` }
+      : { full: `Reject H₀ above ${value} →`, brief: `${value} →` };
   });
+  const length = wordings.every(({ full }) => textWidth(full, font) < room - font) ? 'full' : 'brief';
+  const cutoffLabels = sides.map(({ cutoff, side }, index): Label => ({
+    text: wordings[index][length],
+    x: side * Math.max(side * x(cutoff) - 2 * font, side * x(underNull.mean) + 0.4 * font),
+    y: top + 0.5 * font,
+    anchor: anchorFor(side),
+  }));
 
   const curveLabel = (text: string, normal: Normal, side: number, tone: Label['tone']): Label => {
     const at = normal.mean + side * 0.75 * normal.sd;

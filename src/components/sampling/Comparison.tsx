@@ -60,7 +60,7 @@ function SimulatedRow({ store, label }: { store: SamplingStore; label: string })
       tone="purpleText"
       mean={moments.count > 0 ? moments.mean : NaN}
       sd={sampleSd(moments)}
-      skew={moments.count > 2 ? skewness(moments) : NaN}
+      skew={skewness(moments)}
     />
   );
 }

@@ -51,7 +51,7 @@ export function DistributionPanel({
       ? ` Mean ${formatFixed(moments.mean, decimals)}, SD ${formatSpread(sampleSd(moments), decimals)}.`
       : '';
   const summary = `${heading}: ${formatCountOf(moments.count, 'sample')} of size ${n}.${simulated} In theory, mean ${formatFixed(theory.mean, decimals)} and SD ${formatSpread(theory.sd, decimals)}.`;
-  const skews = `skew ${formatFixed(moments.count > 2 ? skewness(moments) : NaN, 2)} · theory ${formatFixed(theory.skew, 2)}`;
+  const skews = `skew ${formatFixed(skewness(moments), 2)} · theory ${formatFixed(theory.skew, 2)}`;
   return (
     <>
       <PlotHeading

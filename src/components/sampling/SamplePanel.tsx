@@ -7,11 +7,10 @@ import { VerticalRule } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
 import { PlotHeading } from '@/components/plot/PlotHeading';
 import { DotStrip, OutcomeGrid } from '@/components/plot/sampleMarks';
+import { describeSample } from '@/components/shell/describeSample';
 import type { SamplingRun } from '@/models/sampling';
-import { estimateMean } from '@/stats/intervals';
-import { sum } from '@/stats/summary';
+import { mean } from '@/stats/summary';
 import { useDecimals } from '@/stores/settings';
-import { formatFixed, formatSpread } from '@/utils/format';
 import type { Span } from '@/utils/numbers';
 
 import type { PanelBox } from './panelLayout';
@@ -46,15 +45,8 @@ export function SamplePanel({
 }: Props): ReactNode {
   const decimals = useDecimals();
   const { population, n } = plan;
-  const { value, sd } = estimateMean(lastSample);
-  const estimate = formatFixed(value, decimals);
-  const figures =
-    population.kind === 'mean'
-      ? `n = ${n} · x̄ = ${estimate} · s = ${formatSpread(sd, decimals)}`
-      : `${sum(lastSample)} of ${n} · p̂ = ${estimate}`;
-  const isDrawn = lastSample.length > 0;
-  const detail = isDrawn ? figures : `n = ${n} · none drawn yet`;
-  const isSettled = isDrawn && !isInFlight;
+  const detail = describeSample(lastSample, population.kind, n, decimals);
+  const isSettled = lastSample.length > 0 && !isInFlight;
   return (
     <>
       <PlotHeading title="Latest sample" detail={detail} width={size.width} />
@@ -64,7 +56,7 @@ export function SamplePanel({
             <XAxis bare={!hasTickLabels} unit={population.dataset.unit} />
             <ParameterRule at={population.mean} />
             {isSettled && <DotStrip values={lastSample} />}
-            {isSettled && <SampleMean at={value} mu={population.mean} />}
+            {isSettled && <SampleMean at={mean(lastSample)} mu={population.mean} />}
           </>
         ) : (
           !isInFlight && <OutcomeGrid outcomes={lastSample} size={n} />

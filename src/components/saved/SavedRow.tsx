@@ -11,6 +11,10 @@ import { dateOf, moduleOf, type SavedItem } from '@/stores/saved';
 import { formatDate } from '@/utils/format';
 
 const ACTION_WIDTH = 84;
+// The default spring creeps on long after the row looks closed, and the row ignores taps until it ends.
+const SPRING = { energyThreshold: 1e-4 };
+// A closed row has nothing to show for a drag to the right.
+const OUT_OF_REACH = 10_000;
 
 interface Props {
   item: SavedItem;
@@ -48,6 +52,8 @@ export function SavedRow({ item, onOpen, onRename, onDelete }: Props): ReactNode
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      animationOptions={SPRING}
+      dragOffsetFromLeftEdge={isSwiped ? undefined : OUT_OF_REACH}
       renderRightActions={actions}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}

@@ -75,12 +75,13 @@ function RegressionReading(): ReactNode {
   const { drawing, fit, view, handles } = useStore(scatterStore);
   const { points, showLine, showResiduals, selected } = drawing;
   const decimals = useDecimals();
+  const isBeside = useLayout().arrangement === 'short';
   if (view === 'yours') {
     const own = lineOfHandles(handles);
     const least = fit.line ? squaredError(fit.line, points) : NaN;
     return (
       <Reading
-        headline={`Your line: ${formatEquation(own, decimals)}`}
+        headline={`Your line:${isBeside ? '\n' : ' '}${formatEquation(own, decimals)}`}
         entries={[
           { label: `Squares ${formatFixed(squaredError(own, points), 1)}`, tone: 'yellow' },
           { label: `Least possible ${formatFixed(least, 1)}`, tone: 'teal', swatch: 'line' },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '@/theme/layout';
 
@@ -11,25 +11,34 @@ interface Props {
 }
 
 export function PlotCard({ children, foot, sideWidth = 128 }: Props): ReactNode {
-  const { arrangement, isCompact, scale } = useLayout();
+  const { arrangement, isCompact, scale, cardRadius } = useLayout();
   const isBeside = arrangement === 'short';
   const padding = isCompact ? 10 : 21 * scale;
   return (
     <View
       className={`flex-1 overflow-hidden border border-surface ${isBeside ? 'flex-row gap-2' : ''}`}
       style={{
-        borderRadius: isCompact ? 28 : 35 * scale,
+        borderRadius: cardRadius,
         paddingHorizontal: isCompact ? 13 : padding,
         paddingTop: 0.8 * padding,
         paddingBottom: foot && !isBeside ? 0.2 * padding : 0.7 * padding,
       }}
     >
       <View className="flex-1">{children}</View>
-      {foot && (
-        <View
-          className={isBeside ? 'justify-evenly' : 'gap-1'}
-          style={isBeside ? { width: sideWidth } : { marginTop: 0.35 * padding }}
-        >
+      {foot && isBeside && (
+        <View style={{ width: sideWidth }}>
+          <ScrollView
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow justify-evenly"
+          >
+            {foot}
+          </ScrollView>
+        </View>
+      )}
+      {foot && !isBeside && (
+        <View className="gap-1" style={{ marginTop: 0.35 * padding }}>
           {foot}
         </View>
       )}

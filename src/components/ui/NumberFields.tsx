@@ -19,7 +19,7 @@ export interface NumberFieldSpec {
   onChange(value: number): void;
 }
 
-/** It is shown only while the field still holds the value that it was about. */
+/** It lasts while the field still holds the value that it was about. */
 interface Complaint {
   name: string;
   message: string;
@@ -94,6 +94,7 @@ export function NumberFields({ fields, children }: Props): ReactNode {
   const current = fields.some(({ name, value }) => name === complaint?.name && value === complaint.value)
     ? complaint
     : undefined;
+  if (complaint !== current) setComplaint(undefined);
   return (
     <SteadyView>
       {children(

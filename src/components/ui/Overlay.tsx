@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
@@ -17,12 +17,14 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
 
 // iOS presents one Modal at a time, and a second one that it refuses blocks every touch. So overlays take turns.
 const queue = createStore<string[]>(() => []);
+const FADE_OUT_MS = Platform.OS === 'ios' ? 400 : 0;
 
 function useIsFirstInQueue(): boolean {
   const id = useId();
   useLayoutEffect(() => {
     queue.setState((ids) => [...ids, id], true);
-    return () => void setTimeout(() => queue.setState((ids) => ids.filter((each) => each !== id), true));
+    return () =>
+      void setTimeout(() => queue.setState((ids) => ids.filter((each) => each !== id), true), FADE_OUT_MS);
   }, [id]);
   return useStore(queue, (ids) => ids[0] === id);
 }

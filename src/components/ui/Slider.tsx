@@ -32,6 +32,8 @@ export function Slider({
       className="flex-1"
     >
       <NativeSlider
+        // iOS clamps a new value to the old maximum, so a new track needs a new slider.
+        key={lastStop}
         testID={`slider-${name}`}
         importantForAccessibility="no-hide-descendants"
         value={stop}

@@ -1,6 +1,6 @@
 /** @jsxImportSource react */
-import { useContext, type ReactNode } from 'react';
-import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { useContext, useRef, type ReactNode } from 'react';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { FONTS } from '@/theme/fonts';
 import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
@@ -19,6 +19,7 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ name, label, hasProblem, style, ...rest }: Props): ReactNode {
+  const input = useRef<TextInput>(null);
   const palette = usePalette();
   const { scale } = useLayout();
   const look = registered({
@@ -31,13 +32,19 @@ export function TextField({ name, label, hasProblem, style, ...rest }: Props): R
     fontFamily: FONTS.bold,
     fontSize: 16 * scale,
   });
+  // On Android `selectTextOnFocus` also selects at the next layout, so a field that grows would lose what was typed.
+  const selectingOnFocus =
+    Platform.OS === 'android'
+      ? { onFocus: () => input.current?.setSelection(0, rest.value?.length ?? 0) }
+      : { selectTextOnFocus: true };
   return (
     <TextInput
+      ref={input}
       testID={`field-${name}`}
       aria-label={label}
       autoCorrect={false}
       autoComplete="off"
-      selectTextOnFocus
+      {...selectingOnFocus}
       // Android would otherwise cover the whole screen with its own editor in landscape.
       disableFullscreenUI
       returnKeyType="done"
