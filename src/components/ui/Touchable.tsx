@@ -1,4 +1,4 @@
-import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
+import type { KeyboardEvent, MouseEvent, PointerEvent, ReactNode } from 'react';
 import { Keyboard, Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
 import { useLayout } from '@/theme/layout';
@@ -31,6 +31,8 @@ export function Touchable({
     onPress(typingAccepted);
   };
   const browserEvents = {
+    // As on a phone, a finger neither hovers nor moves the focus. Each would cost a render before the press.
+    onPointerDown: (event: PointerEvent) => event.pointerType === 'touch' && event.preventDefault(),
     // A browser would blur the field first, and its message could move this control from under the pointer.
     onMouseDown: (event: MouseEvent) => isTyping() && event.preventDefault(),
     // React Native Web gives the space bar to buttons only.
