@@ -22,6 +22,8 @@ export interface Lesson<Setup> {
   question: string;
   steps: string;
   answer: string;
+  /** The control that the steps ask for, when it is not n. Where controls scroll, it sits under the card. */
+  control?: 'alpha';
   /** The first is loaded. Any others can be switched to from the card. */
   setups: Setup[];
 }
@@ -85,7 +87,7 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       title: 'A fair coin',
       question: 'Toss a fair coin 20 times. How often will you get exactly 10 heads?',
       steps: 'Tap Draw 1 a few times, then Draw 1,000. Read the bar at 0.5.',
-      answer: 'It is the likeliest result, yet it comes up in only 17.6% of samples.',
+      answer: 'It is the likeliest result, yet it comes up in only about 176 of 1,000 samples.',
       setups: [{ ...DEFAULT_PROPORTIONS, zoom: true }],
     },
     {
@@ -127,8 +129,8 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       id: 'gentoo',
       title: 'Gentoo penguins',
       question:
-        'Flipper length (x) and body mass (y) of 123 real penguins, rescaled to fit. Would r differ in millimetres and grams?',
-      steps: 'Switch to Set 2, which uses other units.',
+        'Flipper length (x) and body mass (y) of 123 real penguins, rescaled to fit. Would r change if x were in other units?',
+      steps: 'Switch to Set 2: same birds, new units.',
       answer: 'No: the slope changes, but r has no units, so it stays at 0.70.',
       setups: [GENTOO.points, GENTOO_IN_OTHER_UNITS].map(cloud),
     },
@@ -145,7 +147,7 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
     {
       id: 'wrong-model',
       title: 'Strong r, wrong model',
-      question: 'r is 0.97. Does that make a straight line the right model?',
+      question: 'r is 0.975. Does that make a straight line the right model?',
       steps: 'Open Residual plot and look for a pattern.',
       answer: 'No: the residuals form a U, and the line predicts −11 where the first point is at 1.',
       setups: [fitted(CURVE)],
@@ -202,7 +204,7 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       id: 'even-odds',
       title: 'A study with even odds',
       question:
-        'A course really lifts scores from 100 to 105. A study of 25 students has even odds of noticing. Would about twice as many be sure to?',
+        'A course really lifts scores from 100 to 105. A study of 25 students has even odds of noticing. Would a study of 56 be sure to notice?',
       steps: 'Tap Simulate tests, change n to 56, and simulate again.',
       answer: 'No: power rises from 0.51, but even with 56 students it is only 0.80.',
       setups: [DEFAULT_POWER],
@@ -212,7 +214,8 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       title: 'The price of a smaller α',
       question: 'A smaller α gives fewer false alarms. What do you give up?',
       steps: 'Switch α between 0.05 and 0.01, and watch the cut-off.',
-      answer: 'Real effects get missed more often: power falls from 0.51 to 0.25.',
+      answer: 'Real effects get missed more often: power falls from 0.509 to 0.255.',
+      control: 'alpha',
       setups: [DEFAULT_POWER],
     },
     {

@@ -59,12 +59,15 @@ function describeShare(rate: number, decimals: number): string {
 }
 
 export function describeResult(
-  { situation, underNull, underTruth, exactRate, canReject, params }: TestAnalysis,
+  { situation, underNull, underTruth, exactRate, power, canReject, params }: TestAnalysis,
   decimals: number,
 ): string {
   const share = describeShare(exactRate, decimals);
   const truth = formatPlain(underTruth.mean);
-  const caveat = params.kind === 'prop' ? ' The curves differ, as p̂ moves in steps.' : '';
+  const caveat =
+    params.kind === 'prop'
+      ? ` Smoothing p̂’s steps into a curve gives ${formatPercent(power, decimals, false)}.`
+      : '';
   if (!canReject) return `No sample of ${params.n} can reject H₀: the cut-off lies beyond every possible p̂.`;
   if (situation === 'null-true') return `H₀ is true, and ${share} raise a false alarm.${caveat}`;
   if (situation === 'wrong-side') {

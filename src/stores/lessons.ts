@@ -38,3 +38,10 @@ export function showAnswer(module: ModuleId, lesson: OpenLesson): void {
 export function useIsAnswerHidden(module: ModuleId): boolean {
   return useStore(lessonStore, ({ [module]: lesson }) => typeof lesson === 'object' && !lesson.isAnswerShown);
 }
+
+/** The control that the open lesson's steps ask for. */
+export function useLessonControl(module: ModuleId): 'n' | 'alpha' | undefined {
+  return useStore(lessonStore, ({ [module]: lesson }) =>
+    typeof lesson === 'object' ? (LESSONS[module][lesson.index].control ?? 'n') : undefined,
+  );
+}

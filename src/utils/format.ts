@@ -51,8 +51,8 @@ export function formatProbability(probability: number, decimals: number, isExact
   return formatShare(probability, 1, decimals, isExact);
 }
 
-export function formatPercent(share: number, decimals: number): string {
-  return Number.isFinite(share) ? `${formatShare(share, 100, decimals - 2, true)}%` : MISSING;
+export function formatPercent(share: number, decimals: number, isExact = true): string {
+  return Number.isFinite(share) ? `${formatShare(share, 100, decimals - 2, isExact)}%` : MISSING;
 }
 
 export function formatEquation(line: { slope: number; intercept: number }, decimals: number): string {

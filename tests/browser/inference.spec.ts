@@ -39,7 +39,7 @@ test('a rare event shows its exact coverage, its zero widths and the working of 
   await expect(app.get('note-conditions')).toBeVisible();
   await expect(app.get('note-zero-width')).toBeVisible();
   await expect(app.get('interval-caption')).toContainText(
-    /± 1\.960 × .*\s+Margin .* to .* (captures|misses) 0\.05/,
+    /± 1\.960 × .*\s+Margin .* to .* (captures|misses) p/,
   );
   await app.tap('choice-view-running');
   await expect(app.get('plot-running')).toHaveAttribute('aria-label', /Chance allows 54.0% to 73.0%/);

@@ -55,6 +55,19 @@ test('every view can be reached in the least room that a phone on its side leave
   await expect(app.get('choice-view-by-n')).toBeInViewport({ ratio: 0.99 });
 });
 
+test('on a phone, the control that a lesson asks for is in view under its card', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  for (const [path, lesson, control] of [
+    ['/means', 'left-skew', 'field-n'],
+    ['/proportions', 'rare-event', 'field-n'],
+    ['/power', 'smaller-alpha', 'choice-alpha-0.01'],
+  ]) {
+    await app.open(path);
+    await app.tap('action-presets', `choice-preset-${lesson}`);
+    await expect(app.get(control), lesson).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
 test('no lesson makes the controls scroll at 1024×768', async ({ app, page }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   for (const [module, lessons] of Object.entries(LESSONS)) {

@@ -11,6 +11,7 @@ import { formatFixed, formatPercent, formatPlain } from '@/utils/format';
 import r from '../fixtures/rValues.json';
 
 const two = (value) => formatFixed(value, 2);
+const three = (value) => formatFixed(value, 3);
 const whole = (value) => formatFixed(value, 0);
 const theory = (setup, n = setup.n) => startRun(populationFor(setup), n).plan.theory;
 const power = (setup, change) => analyseTest({ ...setup, ...change });
@@ -22,7 +23,7 @@ const NUMBERS = {
   'more-or-larger': (s) => [theory(s).sd, theory(s, 40).sd].map(two),
   'left-skew': (s) => [theory(s).skew, theory(s, 40).skew].map(two),
   'is-30-enough': (s) => [two(theory(s).skew), '500', two(theory(s, 500).skew)],
-  'fair-coin': ({ n, p }) => [formatPercent(binomialProbabilities(n, p)[10], 3)],
+  'fair-coin': ({ n, p }) => [whole(1000 * binomialProbabilities(n, p)[10]), '1,000'],
   'rare-event': ({ n, p }) => [formatPercent(binomialProbabilities(n, p)[0], 3), '0'],
   poll: (s) => [
     String(Math.floor(100 * binomialChance(s.n, s.p, (k) => Math.abs(k - 250) <= 22))),
@@ -51,7 +52,7 @@ const NUMBERS = {
   'not-95': (s) => [formatPercent(s.level, 2), formatPercent(exactCoverage(s, s.level), 3)],
   'false-alarm': (s) => [whole(100 * power(s, { n: 400 }).exactRate), '100'],
   'even-odds': (s) => [two(power(s).power), String(power(s).neededN), two(power(s, { n: 56 }).power)],
-  'smaller-alpha': (s) => [power(s).power, power(s, { alpha: 0.01 }).power].map(two),
+  'smaller-alpha': (s) => [power(s).power, power(s, { alpha: 0.01 }).power].map(three),
   'biased-coin': (s) => [formatPercent(power(s).exactRate, 2), '0.80', String(power(s).neededN)],
 };
 
@@ -59,7 +60,7 @@ const lessons = Object.values(LESSONS).flat();
 const lesson = (id) => lessons.find((each) => each.id === id);
 
 test.each(lessons)('every number in the answer to "$title" is right', ({ id, answer, setups }) => {
-  for (const setup of setups) expect(answer.match(/−?\d+(\.\d+)?%?/g)).toEqual(NUMBERS[id](setup));
+  for (const setup of setups) expect(answer.match(/−?\d+([.,]\d+)?%?/g)).toEqual(NUMBERS[id](setup));
 });
 
 test.each([
@@ -70,7 +71,7 @@ test.each([
   ['poll', ({ n }) => `poll of ${n}`],
   ['zero-with-pattern', (s) => `r is ${formatPlain(fitOf(s).r)}.`],
   ['gentoo', ({ points }) => `${points.length} real penguins, rescaled`],
-  ['wrong-model', (s) => `r is ${two(fitOf(s).r)}`],
+  ['wrong-model', (s) => `r is ${three(fitOf(s).r)}`],
   ['not-95', ({ n, p }) => `p = ${p}, many samples of ${n}`],
   ['even-odds', ({ mu0, muTrue, n }) => `from ${mu0} to ${muTrue}. A study of ${n}`],
   ['biased-coin', ({ pTrue, n }) => `${100 * pTrue}% of the time. ${n} tosses`],

@@ -83,7 +83,7 @@ test('Simulate 1 gives its verdict once the bar has grown', async () => {
   await press('action-simulate-1');
   expect(screen.getByTestId('interval-caption')).not.toHaveTextContent(/captures|misses/);
   await wait(1500);
-  expect(screen.getByTestId('interval-caption')).toHaveTextContent(/Margin .* (captures|misses) 100/);
+  expect(screen.getByTestId('interval-caption')).toHaveTextContent(/Margin .* (captures|misses) μ/);
   await press('action-reset');
 });
 

@@ -4,7 +4,7 @@ import { useFrame, type Margins } from '@/components/plot/frame';
 import { Labels } from '@/components/plot/Labels';
 import { HorizontalRule, VerticalRule } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
-import { DotStrip, OutcomeGrid } from '@/components/plot/sampleMarks';
+import { DotStrip, OutcomeGrid, SampleMean } from '@/components/plot/sampleMarks';
 import type { Size } from '@/components/ui/Measured';
 import { truthOf, type CoverageRun } from '@/models/coverage';
 import { isWithin, type Span } from '@/utils/numbers';
@@ -21,8 +21,8 @@ function Values({ values }: { values: readonly number[] }): ReactNode {
       <DotStrip values={inView} />
       <Labels
         labels={[
-          below > 0 && { text: `← ${below}`, x: left, y, anchor: 'start', tone: 'blueText' },
-          above > 0 && { text: `${above} →`, x: right, y, anchor: 'end', tone: 'blueText' },
+          below > 0 && { halo: true, text: `← ${below} more`, x: left, y, anchor: 'start', tone: 'blueText' },
+          above > 0 && { halo: true, text: `${above} more →`, x: right, y, anchor: 'end', tone: 'blueText' },
         ]}
       />
     </>
@@ -58,7 +58,7 @@ export function SampleStrip({
           <HorizontalRule at={0} tone="surface" />
           <VerticalRule at={truthOf(setup)} tone="text" width={2} />
           <Values values={lastSample} />
-          {isDrawn && <VerticalRule at={recent[0].value} tone="yellow" width={2.5} />}
+          {isDrawn && <SampleMean at={recent[0].value} mu={truthOf(setup)} />}
         </>
       ) : (
         <OutcomeGrid outcomes={lastSample} size={setup.n} />

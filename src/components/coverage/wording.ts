@@ -1,14 +1,13 @@
 import {
   exactCoverage,
   intervalAt,
-  truthOf,
   type CoverageRun,
   type CoverageSetup,
   type Level,
 } from '@/models/coverage';
 import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import type { Estimate } from '@/stats/intervals';
-import { decimalsToShow, formatFixed, formatPercent, formatPlain, formatSpread } from '@/utils/format';
+import { decimalsToShow, formatFixed, formatPercent, formatSpread } from '@/utils/format';
 
 export function symbolOf({ kind }: CoverageSetup): string {
   return PARAMETER_SYMBOLS[kind];
@@ -38,6 +37,6 @@ export function describeInterval(
   const verdict = outcome === 'hit' ? 'captures' : 'misses';
   return [
     working,
-    `Margin ${shown(margin)}: ${shown(lo)} to ${shown(hi)} ${verdict} ${formatPlain(truthOf(setup))}`,
+    `Margin ${shown(margin)} gives ${shown(lo)} to ${shown(hi)}, which ${verdict} ${symbolOf(setup)}`,
   ];
 }

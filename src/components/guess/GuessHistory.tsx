@@ -60,7 +60,7 @@ export function GuessHistory({ records }: { records: GuessRecord[] }): ReactNode
             { name: 'average-error', label: 'Average error', value: averageOf(records), tone: 'purpleText' },
             {
               name: 'recent-error',
-              label: `Over the last ${RECENT}`,
+              label: `Over the last ${Math.min(RECENT, records.length)}`,
               value: averageOf(records.slice(-RECENT)),
               tone: 'yellowText',
             },

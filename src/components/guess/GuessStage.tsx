@@ -25,7 +25,7 @@ export function GuessFigures(): ReactNode {
         { name: 'error', label: 'Error', value: revealed(shownError(puzzle.r, guess, decimals)) },
         {
           name: 'average-error',
-          label: history.length > 1 ? `Mean of ${formatCount(history.length)}` : 'Mean error',
+          label: history.length > 1 ? `Average of ${formatCount(history.length)}` : 'Average error',
           value: formatFixed(averageError(history, decimals), decimals),
           tone: 'purpleText',
         },

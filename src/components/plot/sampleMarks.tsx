@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { isWithin } from '@/utils/numbers';
+
 import { dotGrid, dotStrip } from './dotLayout';
 import { useFrame } from './frame';
 import { DotInk } from './ink';
+import { Labels, X_BAR } from './Labels';
+import { VerticalRule } from './marks';
 import { dotAt, pathOf } from './paths';
 
 export function DotStrip({ values }: { values: readonly number[] }): ReactNode {
@@ -33,6 +37,26 @@ export function OutcomeGrid({ outcomes, size }: { outcomes: readonly number[]; s
         d={dotsOf(0)}
       />
       <DotInk testID="mark-sample" tone="blue" diameter={diameter / frame.weight} d={dotsOf(1)} />
+    </>
+  );
+}
+
+export function SampleMean({ at, mu }: { at: number; mu: number }): ReactNode {
+  const { x, top, font } = useFrame();
+  const side = at < mu ? -1 : 1;
+  return (
+    <>
+      <VerticalRule at={at} tone="yellow" width={2.5} />
+      <Labels
+        labels={[
+          isWithin(at, x.span) && {
+            ...X_BAR,
+            x: x(at) + side * 0.8 * font,
+            y: top + 0.45 * font,
+            tone: 'yellowText',
+          },
+        ]}
+      />
     </>
   );
 }

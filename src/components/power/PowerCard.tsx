@@ -76,8 +76,8 @@ function Tally(): ReactNode {
   const [low, high] = total > 0 ? chanceRange(total, exactRate).map((rate) => formatCount(rate * total)) : [];
   const outcome =
     total > 0
-      ? `: ${formatCount(rejected)} rejected · chance usually gives ${low} to ${high}`
-      : ' run so far';
+      ? `: ${formatCount(rejected)} rejected · usually ${low === high ? low : `${low} to ${high}`}`
+      : ' so far · tap Simulate tests';
   useAnnouncement(total > 0 ? `${formatCount(total)} tests${outcome}` : undefined);
   return (
     <Txt testID="test-tally" variant="caption" size={size} centred tight style={{ marginTop: 4 }}>
@@ -94,10 +94,15 @@ function Sentence(): ReactNode {
   const { isCompact, plotFont } = useLayout();
   const sentence = useStore(powerStore, ({ analysis }) => describeResult(analysis, decimals));
   const isPredicting = useIsPredicting();
+  // Room for the longest sentence, so that the plot holds still during a drag.
+  const hasCaveat = useStore(powerStore, ({ analysis }) => analysis.params.kind === 'prop');
   return (
-    <SteadyView className="justify-center" style={{ minHeight: (isCompact ? 2.9 : 2.2) * plotFont }}>
+    <SteadyView
+      className="justify-center"
+      style={{ minHeight: (isCompact || hasCaveat ? 3 : 2.2) * plotFont }}
+    >
       <Txt testID="note-result" size={isCompact ? 12 : 14} centred tight>
-        {isPredicting ? 'Make your prediction, then tap Simulate tests.' : sentence}
+        {isPredicting ? 'Make your prediction first.' : sentence}
       </Txt>
     </SteadyView>
   );

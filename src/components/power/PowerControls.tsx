@@ -16,6 +16,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { MEAN, PARAMETER_SYMBOLS, PROPORTION } from '@/models/parameters';
 import { ALPHAS, type PowerParams } from '@/models/power';
 import { powerConditions, trueMeanTrack } from '@/models/powerView';
+import { useLessonControl } from '@/stores/lessons';
 import { changePower, powerStore, resetTests, runTests, slidePower } from '@/stores/power';
 import { useLayout } from '@/theme/layout';
 import { formatFixed } from '@/utils/format';
@@ -93,9 +94,14 @@ export function PowerControls(): ReactNode {
   // Where the controls scroll, the one that most lessons ask for leads them.
   const isScrolling = useLayout().arrangement !== 'landscape';
   const sampleSize = <SampleSizeControl {...n} />;
+  const isAlphaFirst = useLessonControl('errors') === 'alpha' && isScrolling;
+  const significance = (
+    <Segmented name="alpha" label="Significance level α" symbol="α" options={ALPHA_OPTIONS} {...alpha} />
+  );
   const symbol = PARAMETER_SYMBOLS[kind.value];
   return (
     <>
+      {isAlphaFirst && significance}
       {isScrolling && sampleSize}
       <KindControl {...kind} />
       {kind.value === 'mean' ? <MeanParameters /> : <ProportionParameters />}
@@ -111,7 +117,7 @@ export function PowerControls(): ReactNode {
         }))}
         {...alt}
       />
-      <Segmented name="alpha" label="Significance level α" symbol="α" options={ALPHA_OPTIONS} {...alpha} />
+      {!isAlphaFirst && significance}
     </>
   );
 }

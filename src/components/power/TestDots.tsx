@@ -22,7 +22,7 @@ export function TestDots({ room }: { room: number }): ReactNode {
         labels={[
           {
             halo: true,
-            text: 'Tap Simulate tests to run 100',
+            text: 'Simulated tests land here',
             x: (left + right) / 2,
             y: ceiling + room / 2 - 2,
             tone: 'muted',

@@ -125,11 +125,20 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
   const length = wordings.every(({ full }) => textWidth(full, font) < room - font) ? 'full' : 'brief';
   const cutoffLabels = sides.map(({ cutoff, side }, index): Label => ({
     text: wordings[index][length],
+    // Only a label that had to leave the top row is crossed by a line.
+    halo: length === 'brief',
     x: side * Math.max(side * x(cutoff) - 2 * font, side * x(underNull.mean) + 0.4 * font),
     y: top + 0.5 * font,
     anchor: anchorFor(side),
   }));
 
+  /** Starts a label beyond a cut-off that would run through it, where there is room. */
+  const clearOfCutoff = (start: number, side: number, width: number): number => {
+    const line = x(side < 0 ? cutoffs.lower : cutoffs.upper);
+    const beyond = line + side * 0.4 * font;
+    const isCrossed = isWithin(side * (line - start), [0, width]);
+    return isCrossed && isWithin(beyond + side * width, [left, right]) ? beyond : start;
+  };
   const curveLabel = (text: string, normal: Normal, side: number, tone: Label['tone']): Label => {
     const at = normal.mean + side * 0.75 * normal.sd;
     const pointer = normal.mean < x.span[0] ? `← ${text}` : normal.mean > x.span[1] ? `${text} →` : text;
@@ -137,7 +146,7 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
       text: pointer,
       tone,
       halo: true,
-      x: x(at) + side * 0.7 * font,
+      x: clearOfCutoff(x(at) + side * 0.7 * font, side, 0.85 * textWidth(pointer, font)),
       y: y(normalDensity(at, normal)) - 0.3 * font,
       anchor: anchorFor(side),
     };

@@ -67,7 +67,7 @@ export function DistributionPanel({
         margins={margins}
         x={axis}
         y={[0, top]}
-        hint={moments.count === 0 ? 'Tap a Draw button to take samples' : undefined}
+        hint={moments.count === 0 ? 'Tap Draw to take samples' : undefined}
       >
         <YAxis format={formatHeight} />
         <XAxis unit={population.kind === 'mean' ? population.dataset.unit : undefined} />

@@ -7,6 +7,7 @@ import { Plot } from '@/components/plot/Plot';
 import { PlotHeading } from '@/components/plot/PlotHeading';
 import type { Population } from '@/models/population';
 import { useDecimals } from '@/stores/settings';
+import { useLayout } from '@/theme/layout';
 import { formatFixed, formatPercent, formatSpread } from '@/utils/format';
 import type { Span } from '@/utils/numbers';
 
@@ -32,6 +33,8 @@ export function PopulationPanel({
     population.kind === 'mean'
       ? `μ = ${formatFixed(mean, decimals)} · σ = ${formatSpread(sd, decimals)} · skew ${formatFixed(skew, 2)}`
       : `${formatPercent(mean, decimals)} successes · ${formatPercent(1 - mean, decimals)} failures`;
+  const { isCompact } = useLayout();
+  const unit = population.kind === 'mean' && !isCompact && population.dataset.unit;
   const shared = {
     name: 'population',
     summary: `Population: ${population.dataset?.name ?? 'a chosen proportion'}. ${detail}`,
@@ -40,7 +43,7 @@ export function PopulationPanel({
   };
   return (
     <>
-      <PlotHeading title="Population" detail={detail} width={size.width} />
+      <PlotHeading title={unit ? `Population (${unit})` : 'Population'} detail={detail} width={size.width} />
       {population.kind === 'mean' ? (
         <Plot {...shared} x={axis} y={[0, Math.max(...population.counts)]}>
           {zoomed && <ZoomBand span={zoomed} />}

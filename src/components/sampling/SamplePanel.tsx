@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { XAxis } from '@/components/plot/axes';
-import { useFrame } from '@/components/plot/frame';
-import { Labels, X_BAR } from '@/components/plot/Labels';
-import { VerticalRule } from '@/components/plot/marks';
 import { Plot } from '@/components/plot/Plot';
 import { PlotHeading } from '@/components/plot/PlotHeading';
-import { DotStrip, OutcomeGrid } from '@/components/plot/sampleMarks';
+import { DotStrip, OutcomeGrid, SampleMean } from '@/components/plot/sampleMarks';
 import { describeSample } from '@/components/shell/describeSample';
 import type { SamplingRun } from '@/models/sampling';
 import { mean } from '@/stats/summary';
@@ -22,19 +19,6 @@ interface Props {
   axis: Span;
   /** While the sample is in flight, the animation draws its dots. */
   isInFlight: boolean;
-}
-
-function SampleMean({ at, mu }: { at: number; mu: number }): ReactNode {
-  const { x, top, font } = useFrame();
-  const side = at < mu ? -1 : 1;
-  return (
-    <>
-      <VerticalRule at={at} tone="yellow" width={2.5} />
-      <Labels
-        labels={[{ ...X_BAR, x: x(at) + side * 0.8 * font, y: top + 0.45 * font, tone: 'yellowText' }]}
-      />
-    </>
-  );
 }
 
 export function SamplePanel({

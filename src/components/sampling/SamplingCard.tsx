@@ -90,7 +90,7 @@ function Panels({ store, size }: { store: SamplingStore; size: Size }): ReactNod
 function describeLastRun(earlier: SamplingPlan, current: SamplingPlan): string {
   const { kind, mean: p } = earlier.population;
   if (isRescaled(earlier, current)) return `Last population, n = ${earlier.n}, moved to this μ and σ`;
-  return `Last run, n = ${earlier.n}${kind === 'prop' && p !== current.population.mean ? `, p = ${formatPlain(roundTo(p, 3))}` : ''}`;
+  return `Last run, n = ${earlier.n}${kind === 'prop' && p !== current.population.mean ? `, p = ${formatPlain(roundTo(p, 3))}` : ''}, rescaled`;
 }
 
 function SamplingLegend({ store }: { store: SamplingStore }): ReactNode {

@@ -7,7 +7,9 @@ import { Note } from '@/components/ui/Note';
 import { Toggle, ToggleRow } from '@/components/ui/Toggle';
 import { failedConditions } from '@/models/conditions';
 import { MOST_SAMPLES } from '@/models/sampling';
+import { useLessonControl } from '@/stores/lessons';
 import type { SamplingState, SamplingStore } from '@/stores/sampling';
+import { useLayout } from '@/theme/layout';
 import { formatCount } from '@/utils/format';
 import { roundTo } from '@/utils/numbers';
 
@@ -24,8 +26,19 @@ export function SamplingControls({ store }: { store: SamplingStore }): ReactNode
   const { request, preview, show } = store.getState();
   // While the question is open, the controls show the value that it asks about.
   const { n, p, overlay, zoom } = { ...params, ...pending };
+  const lessonControl = useLessonControl(population.kind === 'mean' ? 'cltMean' : 'cltProp');
+  const isSizeFirst = useLayout().arrangement !== 'landscape' && lessonControl === 'n';
+  const sampleSize = (
+    <SampleSizeControl
+      value={n}
+      onSlide={(next) => preview({ n: next })}
+      onChange={(next) => request({ n: next })}
+    />
+  );
   return (
     <>
+      {' '}
+      {isSizeFirst && sampleSize}
       {population.kind === 'mean' && <PopulationPicker store={store} />}
       {population.kind === 'prop' && (
         <ProportionControl
@@ -34,11 +47,7 @@ export function SamplingControls({ store }: { store: SamplingStore }): ReactNode
           onChange={(next) => request({ datasetId: null, p: next })}
         />
       )}
-      <SampleSizeControl
-        value={n}
-        onSlide={(next) => preview({ n: next })}
-        onChange={(next) => request({ n: next })}
-      />
+      {!isSizeFirst && sampleSize}
       <ToggleRow>
         <Toggle
           name="overlay"

@@ -55,7 +55,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   const { stageWidth, arrangement, isCompact, scale, plotFont } = useLayout();
   const backButton = arrangement === 'short' ? TARGET_SIZE - 6 : 0;
   const room = ((stageWidth - backButton) / figures.length - 8) / scale;
-  const fullSize = isCompact ? Math.min(20, room / 3.4) : 27;
+  const fullSize = isCompact ? Math.min(20, room / 3.7) : 27;
   return (
     <FiguresContext value={figures}>
       <SteadyView

@@ -48,7 +48,7 @@ export function SimulationFrame({
           gap: isPortrait ? gap + 2 : gutter,
         }}
       >
-        <View className="flex-1 overflow-hidden" style={{ gap }}>
+        <View className="flex-1 overflow-hidden" style={{ gap, paddingTop: isShort ? 4 : 0 }}>
           {children}
         </View>
         <View style={{ width: controlsWidth, gap: gap + 2, paddingTop: isShort ? TARGET_SIZE + 2 : 0 }}>
