@@ -14,8 +14,11 @@
       /* A drag on a plot must not scroll the page or swipe back through the history. */
       html,
       body {
+        margin: 0;
         overflow: hidden;
         overscroll-behavior: none;
+        -webkit-tap-highlight-color: transparent;
+        -webkit-text-size-adjust: 100%;
       }
       #root {
         display: flex;

@@ -9,6 +9,8 @@ import { TARGET_POWER, type PowerParams, type TestAnalysis } from './power';
 /** Curves that cover less of the axis than this are too thin to read. */
 const LEAST_SHARE_OF_AXIS = 1 / 10;
 
+export const ALTERNATIVE_SIGNS = { '<': '<', '!=': '≠', '>': '>' };
+
 function curvesSpan({ underNull, underTruth }: TestAnalysis, sds: number): Span {
   return joinSpans(...[underNull, underTruth].map(({ mean, sd }) => spanAround(mean, sds * sd)));
 }

@@ -9,6 +9,7 @@ import { Measured } from '@/components/ui/Measured';
 import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';
+import { SHOWN_INTERVALS } from '@/models/coverage';
 import { coverageStore } from '@/stores/coverage';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
@@ -19,7 +20,7 @@ import { RunningCoverage } from './RunningCoverage';
 import { describeInterval, describeMethod } from './wording';
 
 const VIEWS = [
-  { value: 'intervals', label: 'Last 100 intervals' },
+  { value: 'intervals', label: `Last ${SHOWN_INTERVALS} intervals` },
   { value: 'running', label: 'Running coverage' },
 ] as const;
 

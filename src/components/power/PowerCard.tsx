@@ -10,6 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';
 import { PARAMETER_SYMBOLS } from '@/models/parameters';
+import { TARGET_POWER } from '@/models/power';
 import { describeNeededN, describeResult } from '@/models/powerView';
 import { chanceRange } from '@/stats/binomial';
 import { useIsAnswerHidden } from '@/stores/lessons';
@@ -17,7 +18,7 @@ import { powerStore, toggleArea, type Area } from '@/stores/power';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
 import type { Hue } from '@/theme/palette';
-import { formatCount } from '@/utils/format';
+import { formatCount, formatFixed } from '@/utils/format';
 
 import { Distributions } from './Distributions';
 import { PowerCurve } from './PowerCurve';
@@ -122,7 +123,7 @@ function PowerLegend(): ReactNode {
         }))
       : [
           { label: 'This test', tone: 'yellow', swatch: 'dot' },
-          { label: 'Power 0.80', tone: 'teal', swatch: 'line' },
+          { label: `Power ${formatFixed(TARGET_POWER, 2)}`, tone: 'teal', swatch: 'line' },
           { label: 'α', tone: 'red', swatch: 'line' },
         ];
   return <Legend upright={arrangement === 'short'} entries={entries} />;

@@ -15,7 +15,7 @@ import { Segmented } from '@/components/ui/Segmented';
 
 import { MEAN, PARAMETER_SYMBOLS, PROPORTION } from '@/models/parameters';
 import { ALPHAS, type PowerParams } from '@/models/power';
-import { powerConditions, trueMeanTrack } from '@/models/powerView';
+import { ALTERNATIVE_SIGNS, powerConditions, trueMeanTrack } from '@/models/powerView';
 import { useLessonControl } from '@/stores/lessons';
 import { changePower, powerStore, resetTests, runTests, slidePower } from '@/stores/power';
 import { useLayout } from '@/theme/layout';
@@ -23,9 +23,9 @@ import { formatFixed } from '@/utils/format';
 
 const ALPHA_OPTIONS = ALPHAS.map((value) => ({ value, label: formatFixed(value, 2) }));
 const ALTERNATIVES = [
-  { value: '<', id: 'less', sign: '<' },
-  { value: '!=', id: 'two-sided', sign: '≠' },
-  { value: '>', id: 'greater', sign: '>' },
+  { value: '<', id: 'less' },
+  { value: '!=', id: 'two-sided' },
+  { value: '>', id: 'greater' },
 ] as const;
 
 /** Each control watches one parameter, so that a drag redraws only its own. */
@@ -110,10 +110,10 @@ export function PowerControls(): ReactNode {
         name="alt"
         label="Alternative"
         symbol="H₁"
-        options={ALTERNATIVES.map(({ value, id, sign }) => ({
+        options={ALTERNATIVES.map(({ value, id }) => ({
           value,
           id,
-          label: `${symbol} ${sign} ${symbol}₀`,
+          label: `${symbol} ${ALTERNATIVE_SIGNS[value]} ${symbol}₀`,
         }))}
         {...alt}
       />

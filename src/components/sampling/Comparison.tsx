@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
@@ -53,7 +53,8 @@ function SummaryRow({
 }
 
 function SimulatedRow({ store, label }: { store: SamplingStore; label: string }): ReactNode {
-  const moments = useStore(store, ({ run }) => run.moments);
+  // The key figures and the plot's heading show these at once, so this copy can wait a frame.
+  const moments = useDeferredValue(useStore(store, ({ run }) => run.moments));
   return (
     <SummaryRow
       label={label}

@@ -1,6 +1,7 @@
 import { populationFor } from '@/config/populations';
 import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import { nullValueOf, trueValueOf } from '@/models/power';
+import { ALTERNATIVE_SIGNS } from '@/models/powerView';
 import { isPlot, type SavedItem } from '@/stores/saved';
 import { formatCountOf, formatPercent, formatPlain, keepTogether } from '@/utils/format';
 
@@ -25,7 +26,7 @@ function facts(item: SavedItem): (string | false)[] {
       const { kind, sigma, alpha, alt } = item.params;
       const symbol = PARAMETER_SYMBOLS[kind];
       return [
-        `${symbol} ${alt === '!=' ? '≠' : alt} ${formatPlain(nullValueOf(item.params))}`,
+        `${symbol} ${ALTERNATIVE_SIGNS[alt]} ${formatPlain(nullValueOf(item.params))}`,
         `true ${formatPlain(trueValueOf(item.params))}`,
         kind === 'mean' && `σ = ${formatPlain(sigma)}`,
         size,
