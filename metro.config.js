@@ -7,7 +7,9 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 
 // An inlined import is looked up again at every use, which is too slow for loops over thousands of values.
-const LOOPING = ['src/stats', 'src/models', 'src/utils', 'src/components/plot'];
+const LOOPING = ['stats', 'models', 'utils', 'components/plot'].map((folder) =>
+  resolve(__dirname, 'src', folder),
+);
 const blockList = Object.fromEntries(
   LOOPING.flatMap((folder) => readdirSync(folder).map((file) => [resolve(folder, file), true])),
 );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Legend } from '@/components/plot/Legend';
 import { PlotCard } from '@/components/shell/PlotCard';
 import { useStory } from '@/components/shell/useStory';
 import { Measured } from '@/components/ui/Measured';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { RunButtons } from '@/components/shell/RunButtons';
 import { Button } from '@/components/ui/Button';
 import { NumberControl } from '@/components/ui/NumberControl';
-import { SteadyView } from '@/components/ui/steady';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { judgeGuess } from '@/models/guess';
 import { CORRELATION } from '@/models/parameters';

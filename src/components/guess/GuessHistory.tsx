@@ -8,7 +8,6 @@ import { SquarePlot } from '@/components/plot/SquarePlot';
 import { Figures } from '@/components/shell/Figures';
 import { PlotCard } from '@/components/shell/PlotCard';
 import { Measured, type Size } from '@/components/ui/Measured';
-
 import { averageError } from '@/models/guess';
 import type { GuessRecord } from '@/services/records';
 import { useDecimals } from '@/stores/settings';

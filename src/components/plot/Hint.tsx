@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 import { StyleSheet } from 'react-native';
 
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 
 export function Hint({ children }: { children: string }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 
 import { Icon } from '@/components/ui/Icon';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import { useLayout } from '@/theme/layout';

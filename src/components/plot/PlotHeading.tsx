@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { textWidth } from '@/theme/fonts';
 import { useLayout } from '@/theme/layout';

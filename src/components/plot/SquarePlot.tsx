@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 
 import type { Size } from '@/components/ui/Measured';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { useLayout } from '@/theme/layout';
 import { clamp } from '@/utils/numbers';
 

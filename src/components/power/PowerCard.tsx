@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Legend, type LegendEntry } from '@/components/plot/Legend';
 import { headingHeight, PlotHeading } from '@/components/plot/PlotHeading';
 import { PlotCard } from '@/components/shell/PlotCard';
 import { Measured, type Size } from '@/components/ui/Measured';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';

@@ -12,7 +12,6 @@ import { Note } from '@/components/ui/Note';
 import { NumberControl } from '@/components/ui/NumberControl';
 import { FieldRow } from '@/components/ui/NumberFields';
 import { Segmented } from '@/components/ui/Segmented';
-
 import { MEAN, PARAMETER_SYMBOLS, PROPORTION } from '@/models/parameters';
 import { ALPHAS, type PowerParams } from '@/models/power';
 import { ALTERNATIVE_SIGNS, powerConditions, trueMeanTrack } from '@/models/powerView';

@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Panel } from '@/components/ui/Panel';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { sampleSd, skewness } from '@/stats/summary';
 import type { SamplingStore } from '@/stores/sampling';

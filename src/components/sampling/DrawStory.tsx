@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { AnimatedStroke } from '@/components/plot/AnimatedStroke';
-
 import { ringHole } from '@/components/plot/dotLayout';
-import { linearScale } from '@/components/plot/scale';
 import { DEFAULT_INK } from '@/components/plot/ink';
 import type { Position } from '@/components/plot/paths';
+import { linearScale } from '@/components/plot/scale';
 import { Sprite } from '@/components/plot/Sprite';
 import type { Size } from '@/components/ui/Measured';
 import { useProgress } from '@/components/ui/useProgress';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { linearScale } from '@/components/plot/scale';
 import { Legend } from '@/components/plot/Legend';
+import { linearScale } from '@/components/plot/scale';
 import { PlotCard } from '@/components/shell/PlotCard';
 import { useStory } from '@/components/shell/useStory';
 import { Measured, type Size } from '@/components/ui/Measured';

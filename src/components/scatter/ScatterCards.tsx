@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 import { useStore } from 'zustand';
 
 import { Legend, type LegendEntry } from '@/components/plot/Legend';
 import { PlotCard } from '@/components/shell/PlotCard';
 import { Measured } from '@/components/ui/Measured';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { ViewTabs } from '@/components/ui/ViewTabs';
 import { describeFit, lineOfHandles, pushOnR } from '@/models/scatter';

@@ -1,7 +1,7 @@
 import { createContext, memo, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SteadyView } from '@/components/ui/steady';
+import { SteadyView } from '@/components/ui/SteadyView';
 import { TARGET_SIZE } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import { textWidth } from '@/theme/fonts';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 
 import { Icon } from './Icon';
+import { SteadyView } from './SteadyView';
 import { Txt } from './Txt';
 import { useAnnouncement } from './useAnnouncement';
 

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 
 import { useLayout } from '@/theme/layout';
 import type { SliderTrack } from '@/utils/sliderTrack';
@@ -8,6 +7,7 @@ import { fitToRange } from '@/utils/typedNumber';
 import { IconButton } from './Button';
 import { NumberFields, type NumberFieldSpec } from './NumberFields';
 import { Slider } from './Slider';
+import { SteadyView } from './SteadyView';
 import { Txt } from './Txt';
 import { commitTyping } from './typing';
 

@@ -1,11 +1,11 @@
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 
 import { textWidth } from '@/theme/fonts';
 import { useLayout } from '@/theme/layout';
 import { readTypedNumber, type NumberRange } from '@/utils/typedNumber';
 
+import { SteadyView } from './SteadyView';
 import { Problem, TextField } from './TextField';
 import { Txt } from './Txt';
 import { commitTyping, holdTyping } from './typing';

@@ -6,7 +6,6 @@ import { createStore, useStore } from 'zustand';
 
 import { useLayout } from '@/theme/layout';
 import { ThemedRoot } from '@/theme/ThemedRoot';
-
 import { phaseOf } from '@/utils/phase';
 
 import { Button, IconButton, type ButtonProps } from './Button';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { SteadyView } from '@/components/ui/steady';
+
+import { SteadyView } from './SteadyView';
 
 /** A small outlined card among the controls. */
 export function Panel({

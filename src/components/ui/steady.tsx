@@ -1,5 +1,5 @@
+/** @jsxImportSource react */
 import { createContext, memo, useContext, type ComponentType, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 /**
  * A container that is not rendered again when only its children change. React Native's own containers are
@@ -26,5 +26,3 @@ export function steady<Props extends { children?: ReactNode }>(
     );
   };
 }
-
-export const SteadyView = steady(View);
