@@ -31,7 +31,7 @@ interface ModuleInfo {
 export const MODULES: Record<ModuleId, ModuleInfo> = {
   cltMean: {
     title: 'CLT for means',
-    blurb: 'Watch sample means pile\u00a0up',
+    blurb: 'Watch means pile up',
     path: 'means',
     icon: 'stats-chart',
     hue: 'purple',

@@ -83,6 +83,14 @@ test('a simulation runs by keyboard alone, and its result is announced', async (
   await expect(app.get('action-draw-10')).toBeFocused();
 });
 
+test('a sheet takes the focus on its Close button, and a tap above it closes it', async ({ app, page }) => {
+  await app.open('/means');
+  await keyTo(page, 'action-population');
+  await expect(app.get('action-cancel')).toBeFocused();
+  await page.touchscreen.tap(100, 10);
+  await expect(app.get('action-cancel')).toHaveCount(0);
+});
+
 test('points are added, selected, moved and removed by keyboard alone', async ({ app, page }) => {
   const retype = async (name, text) => {
     await keyTo(page, `field-${name}`, 'ControlOrMeta+A');

@@ -154,6 +154,9 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
   const truthSide = underTruth.mean < underNull.mean ? -1 : 1;
 
   const areaSize = right - left > 40 * font ? 1.35 * font : font;
+  const sdInPixels = ({ mean, sd }: Normal): number => x(mean + sd) - x(mean);
+  /** Too thin to hold a label between its lines. */
+  const isSpike = (normal: Normal): boolean => sdInPixels(normal) < 1.5 * areaSize;
   const areaLabel = (text: string, span: Span, isNarrow: boolean): Label | undefined => {
     const at = areaCentre(underTruth, span);
     return at === undefined || !isWithin(at, x.span)
@@ -161,7 +164,7 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
       : {
           text,
           size: areaSize,
-          halo: isNarrow,
+          halo: isNarrow || isSpike(underTruth),
           x: x(at),
           y: Math.min(bottom - 0.8 * font, y(0.5 * normalDensity(at, underTruth))),
         };
@@ -170,8 +173,8 @@ export function CurveLabels({ analysis, shown }: Props): ReactNode {
     text: sides.length > 1 ? 'α/2' : 'α',
     tone: 'redText',
     size: areaSize,
-    halo: hasEffect && side === truthSide,
-    x: x(cutoff) + side * clamp(0.4 * (x(underNull.mean + underNull.sd) - x(underNull.mean)), 3, 3 * font),
+    halo: (hasEffect && side === truthSide) || isSpike(underNull),
+    x: x(cutoff) + side * clamp(0.4 * sdInPixels(underNull), 3, 3 * font),
     y: y(normalDensity(cutoff + side * 0.4 * underNull.sd, underNull)) - 0.8 * font,
     anchor: anchorFor(side),
   }));

@@ -81,8 +81,7 @@ function SheetBody({ title, onCancel, children }: Props): ReactNode {
   }));
   return (
     <View className="flex-1 items-center justify-end">
-      <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
-      <Animated.View style={[{ width: '100%', maxWidth: 600 * scale, maxHeight: '88%' }, rising]}>
+      <Animated.View style={[{ width: '100%', maxWidth: 600 * scale, maxHeight: '88%', zIndex: 1 }, rising]}>
         <View
           className="shrink rounded-t-[28px] border border-b-0 border-surface bg-page"
           style={{ paddingBottom: bottom + 8 }}
@@ -95,6 +94,8 @@ function SheetBody({ title, onCancel, children }: Props): ReactNode {
           {children}
         </View>
       </Animated.View>
+      {/* After the sheet, so that the focus starts on Close and not on this. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

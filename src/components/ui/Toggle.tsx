@@ -24,7 +24,7 @@ export function Toggle({ name, label, value, onChange }: Props): ReactNode {
       label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      className="flex-row items-center gap-2"
+      className="flex-row items-center gap-1.5"
     >
       <View
         className={`rounded-full border p-0.5 ${value ? 'items-end border-accent bg-accent' : 'items-start border-outline bg-surface'}`}
@@ -42,5 +42,6 @@ export function Toggle({ name, label, value, onChange }: Props): ReactNode {
 
 /** Switches share a line where they fit. */
 export function ToggleRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row flex-wrap gap-x-3.5">{children}</View>;
+  const isShort = useLayout().arrangement === 'short';
+  return <View className={`flex-row flex-wrap ${isShort ? 'gap-x-2.5' : 'gap-x-4'}`}>{children}</View>;
 }
