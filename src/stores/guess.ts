@@ -10,6 +10,8 @@ interface GuessState {
   puzzle: Puzzle;
   guess: number;
   isRevealed: boolean;
+  /** The latest guess to be submitted. It outlasts its round, so that Next does not redraw the scale that it hides. */
+  answer: { guess: number; trueR: number };
   /** Oldest first, the unsaved ones included. */
   history: GuessRecord[];
   /** Kept in memory until a write succeeds. */
@@ -25,6 +27,7 @@ const newRound = (): Pick<GuessState, 'puzzle' | 'guess' | 'isRevealed'> => ({
 
 export const guessStore = createStore<GuessState>(() => ({
   ...newRound(),
+  answer: { guess: 0, trueR: 0 },
   history: [],
   unsaved: [],
   hasFailedToSave: false,
@@ -58,15 +61,15 @@ export function setGuess(guess: number): void {
 export function submitGuess(): void {
   const { puzzle, guess, isRevealed, history, unsaved } = getState();
   if (isRevealed) return;
+  const answer = { trueR: puzzle.r, guess };
   const record = {
     id: uuid.v4(),
-    trueR: puzzle.r,
-    guess,
+    ...answer,
     absError: Math.abs(puzzle.r - guess),
     pointCount: puzzle.points.length,
     at: new Date().toISOString(),
   };
-  setState({ isRevealed: true, history: [...history, record], unsaved: [...unsaved, record] });
+  setState({ isRevealed: true, answer, history: [...history, record], unsaved: [...unsaved, record] });
   // Writing a long history takes a moment, so the reveal is painted first.
   requestAnimationFrame(() => setTimeout(saveGuesses));
 }

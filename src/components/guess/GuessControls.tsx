@@ -29,8 +29,9 @@ function RecentGuesses(): ReactNode {
       {history
         .slice(-RECENT)
         .reverse()
-        .map((record) => (
-          <RecordRow key={record.id} record={record} />
+        .map((record, place) => (
+          // Changing a row's text costs less than mounting a row.
+          <RecordRow key={place} record={record} />
         ))}
     </View>
   );
@@ -42,16 +43,16 @@ function Side({ isShown, children }: { isShown: boolean; children: ReactNode }):
 }
 
 export function GuessControls(): ReactNode {
-  const { puzzle, guess, isRevealed, unsaved, hasFailedToSave } = useStore(guessStore);
+  const { answer, guess, isRevealed, unsaved, hasFailedToSave } = useStore(guessStore);
   return (
     <>
       {isRevealed && (
         <Txt testID="note-comment" variant="strong" size={15} centred>
-          {judgeGuess(puzzle.r, guess)}
+          {judgeGuess(answer.trueR, answer.guess)}
         </Txt>
       )}
       <Side isShown={isRevealed}>
-        <RevealScale guess={isRevealed ? guess : 0} trueR={isRevealed ? puzzle.r : 0} />
+        <RevealScale {...answer} />
       </Side>
       <Side isShown={!isRevealed}>
         <Txt variant="heading">How strong is the correlation?</Txt>

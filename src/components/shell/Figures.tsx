@@ -1,6 +1,7 @@
 import { createContext, memo, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Pane } from '@/components/ui/Pane';
 import { SteadyView } from '@/components/ui/SteadyView';
 import { TARGET_SIZE } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
@@ -58,17 +59,17 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   const fullSize = isCompact ? Math.min(20, room / 3.7) : 27;
   return (
     <FiguresContext value={figures}>
-      <SteadyView
-        style={{ flexDirection: 'row', marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}
-      >
-        {figures.map(({ value, ...figure }, index) => (
-          <Column
-            key={figure.name}
-            {...figure}
-            index={index}
-            size={Math.min(fullSize, room / textWidth(value, 1))}
-          />
-        ))}
+      <SteadyView style={{ marginLeft: backButton, height: (isCompact ? 3.8 : 4.1) * plotFont }}>
+        <Pane isRow>
+          {figures.map(({ value, ...figure }, index) => (
+            <Column
+              key={figure.name}
+              {...figure}
+              index={index}
+              size={Math.min(fullSize, room / textWidth(value, 1))}
+            />
+          ))}
+        </Pane>
       </SteadyView>
     </FiguresContext>
   );

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+
+import { Pane } from './Pane';
 
 export interface Size {
   width: number;
@@ -15,9 +17,7 @@ export function Measured({ children }: { children(size: Size): ReactNode }): Rea
       className="flex-1"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
-      {size && size.width > 0 && size.height > 0 && (
-        <View style={StyleSheet.absoluteFill}>{children(size)}</View>
-      )}
+      {size && size.width > 0 && size.height > 0 && <Pane>{children(size)}</Pane>}
     </View>
   );
 }
