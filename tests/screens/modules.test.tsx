@@ -7,9 +7,8 @@ import { guessStore } from '@/stores/guess';
 import { samplingStores } from '@/stores/sampling';
 import { isDragInProgress } from '@/stores/scatterTouch';
 
-import { launch, press, settle, stat, touchCanvas, type } from '../support/nativeApp';
+import { launch, press, settle, stat, touchCanvas, type, wait } from '../support/nativeApp';
 
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const HIDDEN = { includeHiddenElements: true };
 
 // Lets the last test’s dialog fade out, which the next one would wait for on iOS.

@@ -2,12 +2,21 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** A browser shows text wherever it is, but a phone needs it inside a Text. */
+const looseText = (node) =>
+  (node.children ?? []).flatMap((child) =>
+    typeof child !== 'string' ? looseText(child) : node.type === 'Text' ? [] : [child],
+  );
+
 /** Jest lays nothing out, so each plot is told its size. */
 export async function settle() {
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await wait(50);
   for (const view of screen.queryAllByTestId('measured')) {
     fireEvent(view, 'layout', { nativeEvent: { layout: { width: 360, height: 420 } } });
   }
+  expect([screen.toJSON()].flat().flatMap(looseText)).toEqual([]);
 }
 
 export async function press(...testIDs) {

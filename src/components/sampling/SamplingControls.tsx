@@ -37,7 +37,6 @@ export function SamplingControls({ store }: { store: SamplingStore }): ReactNode
   );
   return (
     <>
-      {' '}
       {isSizeFirst && sampleSize}
       {population.kind === 'mean' && <PopulationPicker store={store} />}
       {population.kind === 'prop' && (

@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { Platform, type KeyboardTypeOptions } from 'react-native';
+import { Platform, type KeyboardTypeOptions, type TextStyle } from 'react-native';
 
 import { textWidth } from '@/theme/fonts';
 import { useLayout } from '@/theme/layout';
@@ -32,6 +32,11 @@ function keypadFor({ min, decimals }: NumberRange): KeyboardTypeOptions {
   return decimals === 0 ? 'number-pad' : 'decimal-pad';
 }
 
+/** On Android a field with centred text keeps every drag to itself, so the controls would not scroll from it. */
+function centredWith(spare: number): TextStyle {
+  return Platform.OS === 'android' ? { paddingLeft: spare / 2, paddingRight: 0 } : { textAlign: 'center' };
+}
+
 interface InputProps extends Omit<NumberFieldSpec, 'symbol'> {
   hasProblem: boolean;
   onComplaint(complaint: Complaint | undefined): void;
@@ -60,6 +65,8 @@ function NumberInput({
     return !reading.problem;
   };
   const text = typed ?? String(value);
+  const length = textWidth(text.slice(0, 13), 1.4 * plotFont);
+  const width = Math.max(68 * scale, 14 + length);
   return (
     <TextField
       name={name}
@@ -73,12 +80,7 @@ function NumberInput({
       }}
       onSubmitEditing={commitTyping}
       onBlur={commitTyping}
-      style={{
-        textAlign: 'center',
-        flexShrink: 1,
-        minWidth: 52,
-        width: Math.max(68 * scale, 14 + textWidth(text.slice(0, 13), 1.4 * plotFont)),
-      }}
+      style={{ flexShrink: 1, minWidth: 52, width, ...centredWith(width - length) }}
     />
   );
 }

@@ -32,11 +32,7 @@ export function TextField({ name, label, hasProblem, style, ...rest }: Props): R
     fontFamily: FONTS.bold,
     fontSize: 16 * scale,
   });
-  // On Android `selectTextOnFocus` also selects at the next layout, so a field that grows would lose what was typed.
-  const selectingOnFocus =
-    Platform.OS === 'android'
-      ? { onFocus: () => input.current?.setSelection(0, rest.value?.length ?? 0) }
-      : { selectTextOnFocus: true };
+  const selectAll = (): void => input.current?.setSelection(0, rest.value?.length ?? 0);
   return (
     <TextInput
       ref={input}
@@ -44,7 +40,9 @@ export function TextField({ name, label, hasProblem, style, ...rest }: Props): R
       aria-label={label}
       autoCorrect={false}
       autoComplete="off"
-      {...selectingOnFocus}
+      // Android applies `selectTextOnFocus` again when a field grows, and iOS skips it after `autoFocus`.
+      selectTextOnFocus={Platform.OS !== 'android'}
+      onFocus={Platform.OS === 'web' ? undefined : selectAll}
       // Android would otherwise cover the whole screen with its own editor in landscape.
       disableFullscreenUI
       returnKeyType="done"

@@ -1,5 +1,5 @@
 import type { KeyboardEvent, MouseEvent, PointerEvent, ReactNode } from 'react';
-import { Keyboard, Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { Keyboard, Platform, Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
 import { useLayout } from '@/theme/layout';
 
@@ -44,7 +44,8 @@ export function Touchable({
   };
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       onPress={press}

@@ -35,18 +35,18 @@ export function Txt({ variant = 'body', tone, size, centred, tight, style, ...re
   const { scale, fontScale } = useLayout();
   const fontSize = Math.floor(2 * (size ?? VARIANTS[variant].size) * scale) / 2;
   const colour = palette[tone ?? (variant === 'caption' ? 'muted' : 'text')];
-  const largest = tight ? TIGHT_FONT_SCALE : 2;
-  // Android caps the size of the letters but not the height of their line.
-  const lineCap = Platform.OS === 'android' ? Math.min(1, largest / fontScale) : 1;
-  // iOS shrinks the letters but not a fixed line, so text that must fit could end at its smallest size.
-  const isLineFree = Platform.OS === 'ios' && rest.adjustsFontSizeToFit;
-  const lineHeight = isLineFree ? undefined : Math.round(1.33 * fontSize * lineCap);
+  // A fixed line does not keep step with its letters when Android enlarges them, or when iOS shrinks them to fit.
+  const isLineFree = Platform.select({
+    android: fontScale > TIGHT_FONT_SCALE,
+    ios: rest.adjustsFontSizeToFit,
+  });
+  const lineHeight = isLineFree ? undefined : Math.round(1.33 * fontSize);
   const styles = useMemo(
     () => [
       registered({
         fontFamily: VARIANTS[variant].font,
         fontSize,
-        lineHeight,
+        ...(lineHeight ? { lineHeight } : { includeFontPadding: false }),
         color: colour,
         fontVariant: ['tabular-nums'],
         textAlign: centred ? 'center' : undefined,
@@ -55,5 +55,5 @@ export function Txt({ variant = 'body', tone, size, centred, tight, style, ...re
     ],
     [variant, fontSize, lineHeight, colour, centred, style],
   );
-  return <SteadyText maxFontSizeMultiplier={largest} style={styles} {...rest} />;
+  return <SteadyText maxFontSizeMultiplier={tight ? TIGHT_FONT_SCALE : 2} style={styles} {...rest} />;
 }
