@@ -23,6 +23,9 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline-color: var(--accentText);
+      }
       #announcements {
         position: absolute;
         top: 0;

@@ -24,6 +24,7 @@ import {
   resetCoverage,
   simulateCoverage,
 } from '@/stores/coverage';
+import { useLayout } from '@/theme/layout';
 import { formatCount } from '@/utils/format';
 
 const BATCHES = [1, 10, 100];
@@ -61,8 +62,10 @@ function Inspector(): ReactNode {
 export function CoverageControls(): ReactNode {
   const { kind, mu, sigma, p, n } = useStore(coverageStore, ({ run }) => run.setup);
   const level = useStore(coverageStore, (state) => state.level);
+  const { isCompact } = useLayout();
   return (
     <>
+      {!isCompact && <Txt>Confidence level</Txt>}
       <Segmented
         name="level"
         label="Confidence level"

@@ -64,7 +64,7 @@ export function IntervalStack({ size: { width, height } }: { size: Size }): Reac
         margins={margins}
         axis={axis}
       />
-      <PlotHeading title={`True ${truth}`} detail={misses} width={width} />
+      <PlotHeading title={`True ${truth}`} detail={total > 0 ? misses : ''} width={width} />
       <Plot
         name="intervals"
         summary={

@@ -61,8 +61,8 @@ export function IntervalBars({ rows, isMiss }: { rows: IntervalRow[]; isMiss: bo
         points={rows.flatMap((row) =>
           row.estimate >= low && row.estimate <= high ? [{ x: row.estimate, y: row.y }] : [],
         )}
-        tone={tone}
-        diameter={isMiss ? Math.max(3, dot) : dot}
+        tone={isMiss ? 'red' : 'text'}
+        diameter={isMiss ? Math.max(4, dot) : 0.85 * dot}
       />
       <Stroke testID="mark-off-axis" d={arrows} tone={tone} width={1.2} />
       {isMiss && <Stroke d={pathOf(rows, cross)} tone="red" width={1.6} />}

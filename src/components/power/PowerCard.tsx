@@ -78,7 +78,7 @@ function Tally(): ReactNode {
   const outcome =
     total > 0
       ? `: ${formatCount(rejected)} rejected · usually ${low === high ? low : `${low} to ${high}`}`
-      : ' so far · tap Simulate tests';
+      : ' so far';
   useAnnouncement(total > 0 ? `${formatCount(total)} tests${outcome}` : undefined);
   return (
     <Txt testID="test-tally" variant="caption" size={size} centred tight style={{ marginTop: 4 }}>

@@ -46,43 +46,48 @@ function useParam<Key extends keyof PowerParams>(
   );
 }
 
-function MeanParameters(): ReactNode {
+function NullMean(): ReactNode {
   const mu0 = useParam('mu0');
   const sigma = useParam('sigma');
-  const muTrue = useParam('muTrue');
   return (
-    <>
-      <FieldRow
-        title="Under H₀"
-        fields={[
-          { name: 'null', label: 'Mean under H₀, μ₀', symbol: 'μ₀', range: MEAN, ...mu0 },
-          sigmaField(sigma.value, sigma.onChange),
-        ]}
-      />
-      <NumberControl
-        name="true"
-        label="True mean μ"
-        symbol="μ"
-        range={MEAN}
-        track={trueMeanTrack({ mu0: mu0.value, sigma: sigma.value })}
-        {...muTrue}
-      />
-    </>
+    <FieldRow
+      title="Under H₀"
+      fields={[
+        { name: 'null', label: 'Mean under H₀, μ₀', symbol: 'μ₀', range: MEAN, ...mu0 },
+        sigmaField(sigma.value, sigma.onChange),
+      ]}
+    />
   );
 }
 
-function ProportionParameters(): ReactNode {
+function NullProportion(): ReactNode {
   const p0 = useParam('p0');
-  const pTrue = useParam('pTrue');
   return (
-    <>
-      <FieldRow
-        title="Under H₀"
-        fields={[{ name: 'null', label: 'Proportion under H₀, p₀', symbol: 'p₀', range: PROPORTION, ...p0 }]}
-      />
-      <ProportionControl name="true" {...pTrue} />
-    </>
+    <FieldRow
+      title="Under H₀"
+      fields={[{ name: 'null', label: 'Proportion under H₀, p₀', symbol: 'p₀', range: PROPORTION, ...p0 }]}
+    />
   );
+}
+
+function TrueMean(): ReactNode {
+  const mu0 = useParam('mu0').value;
+  const sigma = useParam('sigma').value;
+  const muTrue = useParam('muTrue');
+  return (
+    <NumberControl
+      name="true"
+      label="True mean μ"
+      symbol="μ"
+      range={MEAN}
+      track={trueMeanTrack({ mu0, sigma })}
+      {...muTrue}
+    />
+  );
+}
+
+function TrueProportion(): ReactNode {
+  return <ProportionControl name="true" {...useParam('pTrue')} />;
 }
 
 export function PowerControls(): ReactNode {
@@ -90,9 +95,15 @@ export function PowerControls(): ReactNode {
   const n = useParam('n');
   const alt = useParam('alt');
   const alpha = useParam('alpha');
-  // Where the controls scroll, the one that most lessons ask for leads them.
+  // Where the controls scroll, the two sliders lead them.
   const isScrolling = useLayout().arrangement !== 'landscape';
-  const sampleSize = <SampleSizeControl {...n} />;
+  const isMean = kind.value === 'mean';
+  const sliders = (
+    <>
+      <SampleSizeControl {...n} />
+      {isMean ? <TrueMean /> : <TrueProportion />}
+    </>
+  );
   const isAlphaFirst = useLessonControl('errors') === 'alpha' && isScrolling;
   const significance = (
     <Segmented name="alpha" label="Significance level α" symbol="α" options={ALPHA_OPTIONS} {...alpha} />
@@ -101,10 +112,10 @@ export function PowerControls(): ReactNode {
   return (
     <>
       {isAlphaFirst && significance}
-      {isScrolling && sampleSize}
+      {isScrolling && sliders}
       <KindControl {...kind} />
-      {kind.value === 'mean' ? <MeanParameters /> : <ProportionParameters />}
-      {!isScrolling && sampleSize}
+      {isMean ? <NullMean /> : <NullProportion />}
+      {!isScrolling && sliders}
       <Segmented
         name="alt"
         label="Alternative"

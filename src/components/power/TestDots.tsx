@@ -22,7 +22,7 @@ export function TestDots({ room }: { room: number }): ReactNode {
         labels={[
           {
             halo: true,
-            text: 'Simulated tests land here',
+            text: 'Tap Simulate tests to see where they land',
             x: (left + right) / 2,
             y: ceiling + room / 2 - 2,
             tone: 'muted',

@@ -20,7 +20,6 @@ export function useEditorLeads(): boolean {
 }
 
 export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode {
-  const { isCompact } = useLayout();
   const revealsBest = useStore(scatterStore, (state) =>
     hasViews && state.view === 'yours' ? state.revealsBest : undefined,
   );
@@ -54,7 +53,7 @@ export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode
         />
         <Toggle
           name="delete"
-          label={isCompact ? 'Delete' : 'Delete mode'}
+          label="Delete"
           value={isDeleting}
           onChange={(next) => scatterStore.setState({ isDeleting: next })}
         />

@@ -1,10 +1,25 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 
 import { commitTyping } from '@/components/ui/typing';
 import { useLayout } from '@/theme/layout';
+import { usePalette } from '@/theme/palette';
 
 const ROOM_ABOVE_FIELD = 4;
+const FADE_HEIGHT = 16;
+
+/** Controls that run on below fade out, which shows that they scroll. */
+function Fade(): ReactNode {
+  const { page } = usePalette();
+  return (
+    <LinearGradient
+      colors={[`${page}00`, page]}
+      locations={[0, 0.7]}
+      style={{ height: FADE_HEIGHT, marginTop: -FADE_HEIGHT, pointerEvents: 'none' }}
+    />
+  );
+}
 
 /** `topKey` names what leads the column. When it changes, the column scrolls back to show it. */
 export function ControlsScroll({ topKey, children }: { topKey?: string; children: ReactNode }): ReactNode {
@@ -38,10 +53,15 @@ export function ControlsScroll({ topKey, children }: { topKey?: string; children
         persistentScrollbar
         alwaysBounceVertical={false}
       >
-        <View ref={content} collapsable={false} style={{ gap: isCompact ? 6 : 8 * scale }}>
+        <View
+          ref={content}
+          collapsable={false}
+          style={{ gap: isCompact ? 6 : 8 * scale, paddingBottom: FADE_HEIGHT }}
+        >
           {children}
         </View>
       </ScrollView>
+      <Fade />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
+import { sum } from '@/stats/summary';
 import { useLayout } from '@/theme/layout';
 
 interface Props {
@@ -17,13 +18,12 @@ const BUTTON_PADDING = 22;
 export function RunButtons({ buttons, verb }: Props): ReactNode {
   const { arrangement, controlsWidth, scale, isCompact } = useLayout();
   const isGrid = arrangement === 'landscape';
-  const rowWidth =
-    buttons.reduce((total, { label }) => total + label.length * WIDTH_PER_CHARACTER + BUTTON_PADDING, 0) *
-    scale;
-  const sharedVerb = !isGrid && rowWidth > controlsWidth ? verb : undefined;
+  const widths = buttons.map(({ label }) => (label.length * WIDTH_PER_CHARACTER + BUTTON_PADDING) * scale);
+  const sharedVerb = !isGrid && sum(widths) > controlsWidth ? verb : undefined;
+  const fitsEqually = sharedVerb || buttons.length * Math.max(...widths) <= controlsWidth;
   const style = {
     flexGrow: 1,
-    flexBasis: isGrid ? '40%' : 'auto',
+    flexBasis: isGrid ? '40%' : fitsEqually ? 0 : 'auto',
     minHeight: (isCompact ? 46 : 48) * scale,
   } as const;
   return (

@@ -51,7 +51,7 @@ export function SimulationFrame({
         <View className="flex-1 overflow-hidden" style={{ gap, paddingTop: isShort ? 4 : 0 }}>
           {children}
         </View>
-        <View style={{ width: controlsWidth, gap: gap + 2, paddingTop: isShort ? TARGET_SIZE + 2 : 0 }}>
+        <View style={{ width: controlsWidth, paddingTop: isShort ? TARGET_SIZE + 2 : 0 }}>
           <ControlsScroll topKey={controlsKey}>{controls}</ControlsScroll>
           {!isCramped && runButtons}
         </View>

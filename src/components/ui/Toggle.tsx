@@ -28,7 +28,7 @@ export function Toggle({ name, label, value, onChange }: Props): ReactNode {
     >
       <View
         className={`rounded-full border p-0.5 ${value ? 'items-end border-accent bg-accent' : 'items-start border-outline bg-surface'}`}
-        style={{ width: 2.2 * knob }}
+        style={{ width: 2.1 * knob }}
       >
         <View
           className="rounded-full"
@@ -42,6 +42,6 @@ export function Toggle({ name, label, value, onChange }: Props): ReactNode {
 
 /** Switches share a line where they fit. */
 export function ToggleRow({ children }: { children: ReactNode }): ReactNode {
-  const isShort = useLayout().arrangement === 'short';
-  return <View className={`flex-row flex-wrap ${isShort ? 'gap-x-2.5' : 'gap-x-4'}`}>{children}</View>;
+  const isPortrait = useLayout().arrangement === 'portrait';
+  return <View className={`flex-row flex-wrap ${isPortrait ? 'gap-x-4' : 'gap-x-2.5'}`}>{children}</View>;
 }

@@ -48,12 +48,13 @@ export function Txt({ variant = 'body', tone, size, centred, tight, style, ...re
         fontSize,
         ...(lineHeight ? { lineHeight } : { includeFontPadding: false }),
         color: colour,
-        fontVariant: ['tabular-nums'],
+        // Inter's tabular forms also widen the hyphen, which suits figures and not prose.
+        fontVariant: tight ? ['tabular-nums'] : undefined,
         textAlign: centred ? 'center' : undefined,
       }),
       style,
     ],
-    [variant, fontSize, lineHeight, colour, centred, style],
+    [variant, fontSize, lineHeight, colour, centred, tight, style],
   );
   return <SteadyText maxFontSizeMultiplier={tight ? TIGHT_FONT_SCALE : 2} style={styles} {...rest} />;
 }
