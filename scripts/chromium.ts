@@ -14,4 +14,7 @@ export function findChromium(): string | undefined {
   );
 }
 
-export const launchOptions: LaunchOptions = { executablePath: findChromium(), args: ['--disable-quic'] };
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: ['--disable-quic'],
+} satisfies LaunchOptions;
