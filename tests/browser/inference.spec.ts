@@ -114,3 +114,9 @@ test('typed numbers are read as people write them, or explained', async ({ app }
     await expect(app.get('problem-true')).toHaveText(problem ? [problem] : []);
   }
 });
+
+test('a message under the last field in view is scrolled into sight', async ({ app }) => {
+  await app.open('/coverage');
+  await app.type('mu', '50,000');
+  await expect(app.get('problem-mu')).toBeInViewport({ ratio: 0.99 });
+});

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 
+import { RevealContext } from '@/components/ui/reveal';
 import { commitTyping } from '@/components/ui/typing';
 import { useLayout } from '@/theme/layout';
 import { usePalette } from '@/theme/palette';
@@ -25,6 +26,7 @@ function Fade(): ReactNode {
 export function ControlsScroll({ topKey, children }: { topKey?: string; children: ReactNode }): ReactNode {
   const { arrangement, controlsHeight, isCompact, scale } = useLayout();
   const scroller = useRef<ScrollView>(null);
+  const frame = useRef<View>(null);
   const content = useRef<View>(null);
 
   useEffect(() => {
@@ -44,8 +46,20 @@ export function ControlsScroll({ topKey, children }: { topKey?: string; children
     return () => [shown, hidden].forEach((subscription) => subscription.remove());
   }, []);
 
+  const reveal = (view: View | null): void => {
+    if (!view || !frame.current || !content.current) return;
+    const { top, bottom } = frame.current.getBoundingClientRect();
+    const hidden = view.getBoundingClientRect().bottom - (bottom - FADE_HEIGHT);
+    const scrolled = top - content.current.getBoundingClientRect().top;
+    if (hidden > 0) scroller.current?.scrollTo({ y: scrolled + hidden });
+  };
+
   return (
-    <View style={arrangement === 'portrait' ? { height: controlsHeight } : { flex: 1 }}>
+    <View
+      ref={frame}
+      collapsable={false}
+      style={arrangement === 'portrait' ? { height: controlsHeight } : { flex: 1 }}
+    >
       <ScrollView
         ref={scroller}
         testID="controls"
@@ -58,7 +72,7 @@ export function ControlsScroll({ topKey, children }: { topKey?: string; children
           collapsable={false}
           style={{ gap: isCompact ? 6 : 8 * scale, paddingBottom: FADE_HEIGHT }}
         >
-          {children}
+          <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </ScrollView>
       <Fade />

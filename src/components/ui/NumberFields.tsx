@@ -39,18 +39,10 @@ function centredWith(spare: number): TextStyle {
 
 interface InputProps extends Omit<NumberFieldSpec, 'symbol'> {
   hasProblem: boolean;
-  onComplaint(complaint: Complaint | undefined): void;
+  onRead(name: string, complaint?: Complaint): void;
 }
 
-function NumberInput({
-  name,
-  label,
-  value,
-  range,
-  hasProblem,
-  onChange,
-  onComplaint,
-}: InputProps): ReactNode {
+function NumberInput({ name, label, value, range, hasProblem, onChange, onRead }: InputProps): ReactNode {
   const { scale, plotFont } = useLayout();
   const [typed, setTyped] = useState<string>();
   useEffect(() => () => void commitTyping(), []);
@@ -58,7 +50,8 @@ function NumberInput({
   const commit = (text: string): boolean => {
     const reading = readTypedNumber(text, range);
     setTyped(undefined);
-    onComplaint(
+    onRead(
+      name,
       reading.problem ? { name, message: reading.problem, value: reading.value ?? value } : undefined,
     );
     if (reading.value !== undefined) onChange(reading.value);
@@ -92,11 +85,13 @@ interface Props {
 }
 
 export function NumberFields({ fields, children }: Props): ReactNode {
-  const [complaint, setComplaint] = useState<Complaint>();
-  const current = fields.some(({ name, value }) => name === complaint?.name && value === complaint.value)
-    ? complaint
-    : undefined;
-  if (complaint !== current) setComplaint(undefined);
+  const [complaints, setComplaints] = useState<Complaint[]>([]);
+  const current = complaints.filter((complaint) =>
+    fields.some(({ name, value }) => name === complaint.name && value === complaint.value),
+  );
+  if (current.length < complaints.length) setComplaints(current);
+  const report = (name: string, complaint?: Complaint): void =>
+    setComplaints((earlier) => earlier.filter((each) => each.name !== name).concat(complaint ?? []));
   return (
     <SteadyView>
       {children(
@@ -104,12 +99,14 @@ export function NumberFields({ fields, children }: Props): ReactNode {
           <NumberInput
             key={field.name}
             {...field}
-            hasProblem={current?.name === field.name}
-            onComplaint={setComplaint}
+            hasProblem={current.some(({ name }) => name === field.name)}
+            onRead={report}
           />
         )),
       )}
-      {current && <Problem name={current.name} message={current.message} />}
+      {current.map(({ name, message }) => (
+        <Problem key={name} name={name} message={message} />
+      ))}
     </SteadyView>
   );
 }

@@ -1,12 +1,13 @@
 /** @jsxImportSource react */
 import { useContext, useRef, type ReactNode } from 'react';
-import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { FONTS } from '@/theme/fonts';
 import { TIGHT_FONT_SCALE, useLayout } from '@/theme/layout';
 import { SchemeContext, usePalette } from '@/theme/palette';
 
 import { registered } from './registered';
+import { RevealContext } from './reveal';
 import { TARGET_SIZE } from './Touchable';
 import { Txt } from './Txt';
 import { useAnnouncement } from './useAnnouncement';
@@ -56,9 +57,13 @@ export function TextField({ name, label, hasProblem, style, ...rest }: Props): R
 
 export function Problem({ name, message }: { name: string; message: string }): ReactNode {
   useAnnouncement(message, { onMount: true });
+  const view = useRef<View>(null);
+  const reveal = useContext(RevealContext);
   return (
-    <Txt testID={`problem-${name}`} variant="caption" tone="yellowText">
-      {message}
-    </Txt>
+    <View ref={view} style={{ marginTop: 4 }} onLayout={() => reveal(view.current)}>
+      <Txt testID={`problem-${name}`} variant="caption" tone="yellowText">
+        {message}
+      </Txt>
+    </View>
   );
 }
