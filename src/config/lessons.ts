@@ -28,6 +28,21 @@ export interface Lesson<Setup> {
   setups: Setup[];
 }
 
+export const PREDICT_FIRST = 'Make your prediction first.';
+
+/** What the steps of lessons vary. An answer still holds when these change. */
+const VARIED = new Set(['n', 'level', 'alpha', 'zoom', 'overlay']);
+
+/** Whether `current` is a lesson's set-up with only such changes as its steps invite. */
+export function grewFrom<Setup extends ModuleSetups[ModuleId]>(setup: Setup, current: Setup): boolean {
+  // An edit keeps the objects of the points that it leaves alone.
+  if ('points' in setup && 'points' in current)
+    return current.points.some((point) => setup.points.includes(point));
+  return Object.entries(setup).every(
+    ([key, value]) => VARIED.has(key) || current[key as keyof Setup] === value,
+  );
+}
+
 const means = (datasetId: string, n: number, zoom = false): SamplingParams => ({
   ...DEFAULT_MEANS,
   datasetId,
@@ -52,7 +67,8 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       title: 'What does a larger n change?',
       question: 'Samples grow from 5 wet days to 30. Will the pile of means move, narrow, or both?',
       steps: 'Tap Draw 1,000, change n to 30, and draw again.',
-      answer: 'It stays centred on 7.10 mm and only narrows: the SD of the means falls from 3.89 to 1.59.',
+      answer:
+        'It stays centred on 7.10 mm, and gets narrower and more like a bell: its SD falls from 3.89 to 1.59.',
       setups: [means('seattle-rainfall', 5)],
     },
     {
@@ -95,7 +111,7 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       title: 'A rare event',
       question: 'One person in 20 has an allergy, and you ask 20 people. Will the pile of p̂ be a bell?',
       steps: 'Tap Draw 1,000 and compare with the curve. Then try n = 200.',
-      answer: 'No: 35.8% of samples find nobody, and the curve spills below 0, where p̂ can never be.',
+      answer: 'Not with 20, when 35.8% of samples find nobody, but with 200 it comes close.',
       setups: [proportions(0.05, 20)],
     },
     {
@@ -224,7 +240,7 @@ export const LESSONS: { [Module in ModuleId]: Lesson<ModuleSetups[Module]>[] } =
       question:
         'A coin lands heads 60% of the time. 50 tosses seldom expose it. How many would usually be enough?',
       steps: 'Tap Simulate tests, then open Power by n.',
-      answer: 'Only 34% of these tests reject H₀, and power 0.80 takes about 194 tosses.',
+      answer: 'About 194 give power 0.80, where 50 give only 0.34 (0.29 by the normal approximation).',
       setups: [{ ...DEFAULT_POWER, kind: 'prop', n: 50, alt: '!=' }],
     },
   ],

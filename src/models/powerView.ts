@@ -68,7 +68,7 @@ export function describeResult(
   const truth = formatPlain(underTruth.mean);
   const caveat =
     params.kind === 'prop'
-      ? ` Smoothing p̂’s steps into a curve gives ${formatPercent(power, decimals, false)}.`
+      ? ` The normal approximation smooths p̂’s steps: ${formatPercent(power, decimals, false)}.`
       : '';
   if (!canReject) return `No sample of ${params.n} can reject H₀: the cut-off lies beyond every possible p̂.`;
   if (situation === 'null-true') return `H₀ is true, and ${share} raise a false alarm.${caveat}`;

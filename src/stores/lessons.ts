@@ -1,13 +1,13 @@
 import { createStore, useStore } from 'zustand';
 
-import { LESSONS } from '@/config/lessons';
+import { grewFrom, LESSONS } from '@/config/lessons';
 import { isScatterModule, type ModuleId } from '@/config/modules';
+import { alters } from '@/models/parameters';
 
-import { applySetup } from './setups';
+import { applySetup, useSetupFact } from './setups';
 
 interface OpenLesson {
   index: number;
-  setupIndex: number;
   isAnswerShown: boolean;
 }
 
@@ -28,20 +28,36 @@ export function closeLessonsBeforeLoad(module: ModuleId): void {
 export function openLesson(module: ModuleId, index: number, setupIndex = 0): void {
   closeLessonsBeforeLoad(module);
   applySetup(module, LESSONS[module][index].setups[setupIndex]);
-  lessonStore.setState({ [module]: { index, setupIndex, isAnswerShown: false } });
+  lessonStore.setState({ [module]: { index, isAnswerShown: false } });
 }
 
 export function showAnswer(module: ModuleId, lesson: OpenLesson): void {
   lessonStore.setState({ [module]: { ...lesson, isAnswerShown: true } });
 }
 
-export function useIsAnswerHidden(module: ModuleId): boolean {
-  return useStore(lessonStore, ({ [module]: lesson }) => typeof lesson === 'object' && !lesson.isAnswerShown);
+function useOpenLesson(module: ModuleId): OpenLesson | undefined {
+  return useStore(lessonStore, ({ [module]: lesson }) => (lesson === 'closed' ? undefined : lesson));
+}
+
+/** Which of the open lesson's set-ups is on screen, or −1 once the user has left them all. */
+export function useLessonSetupIndex(module: ModuleId): number {
+  const lesson = useOpenLesson(module);
+  return useSetupFact(module, (current) =>
+    lesson ? LESSONS[module][lesson.index].setups.findIndex((setup) => grewFrom(setup, current)) : -1,
+  );
+}
+
+/** True until the open lesson's answer is shown or any parameter is changed. */
+export function useAwaitsPrediction(module: ModuleId): boolean {
+  const lesson = useOpenLesson(module);
+  return useSetupFact(
+    module,
+    (current) => lesson?.isAnswerShown === false && !alters(current, LESSONS[module][lesson.index].setups[0]),
+  );
 }
 
 /** The control that the open lesson's steps ask for. */
 export function useLessonControl(module: ModuleId): 'n' | 'alpha' | undefined {
-  return useStore(lessonStore, ({ [module]: lesson }) =>
-    typeof lesson === 'object' ? (LESSONS[module][lesson.index].control ?? 'n') : undefined,
-  );
+  const lesson = useOpenLesson(module);
+  return lesson && (LESSONS[module][lesson.index].control ?? 'n');
 }

@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
 import type { ModuleId, ModuleSetups } from '@/config/modules';
 import { setupOf } from '@/models/scatter';
 
@@ -9,13 +11,19 @@ import { loadScatter, scatterStore } from './scatter';
 interface SetupAccess<Setup> {
   read(): Setup;
   load(setup: Setup): void;
+  subscribe(onChange: () => void): () => void;
 }
 
 const sampling = (store: SamplingStore): SetupAccess<ModuleSetups['cltMean']> => ({
   read: () => store.getState().params,
   load: store.getState().load,
+  subscribe: store.subscribe,
 });
-const scatter = { read: () => setupOf(scatterStore.getState().drawing), load: loadScatter };
+const scatter = {
+  read: () => setupOf(scatterStore.getState().drawing),
+  load: loadScatter,
+  subscribe: scatterStore.subscribe,
+};
 
 const ACCESS: { [Module in ModuleId]: SetupAccess<ModuleSetups[Module]> } = {
   cltMean: sampling(samplingStores.cltMean),
@@ -25,8 +33,13 @@ const ACCESS: { [Module in ModuleId]: SetupAccess<ModuleSetups[Module]> } = {
   coverage: {
     read: () => ({ ...coverageStore.getState().run.setup, level: coverageStore.getState().level }),
     load: loadCoverage,
+    subscribe: coverageStore.subscribe,
   },
-  errors: { read: () => powerStore.getState().analysis.params, load: loadPower },
+  errors: {
+    read: () => powerStore.getState().analysis.params,
+    load: loadPower,
+    subscribe: powerStore.subscribe,
+  },
 };
 
 export function readSetup<Module extends ModuleId>(module: Module): ModuleSetups[Module] {
@@ -35,4 +48,12 @@ export function readSetup<Module extends ModuleId>(module: Module): ModuleSetups
 
 export function applySetup<Module extends ModuleId>(module: Module, setup: ModuleSetups[Module]): void {
   ACCESS[module].load(setup);
+}
+
+/** Watches one fact about a module's current set-up. */
+export function useSetupFact<Fact extends number | boolean>(
+  module: ModuleId,
+  factOf: (setup: ModuleSetups[ModuleId]) => Fact,
+): Fact {
+  return useSyncExternalStore(ACCESS[module].subscribe, () => factOf(readSetup(module)));
 }

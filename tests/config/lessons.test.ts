@@ -24,7 +24,7 @@ const NUMBERS = {
   'left-skew': (s) => [theory(s).skew, theory(s, 40).skew].map(two),
   'is-30-enough': (s) => [two(theory(s).skew), '500', two(theory(s, 500).skew)],
   'fair-coin': ({ n, p }) => [whole(1000 * binomialProbabilities(n, p)[10]), '1,000'],
-  'rare-event': ({ n, p }) => [formatPercent(binomialProbabilities(n, p)[0], 3), '0'],
+  'rare-event': ({ n, p }) => [String(n), formatPercent(binomialProbabilities(n, p)[0], 3), whole(10 / p)],
   poll: (s) => [
     String(Math.floor(100 * binomialChance(s.n, s.p, (k) => Math.abs(k - 250) <= 22))),
     '100',
@@ -53,7 +53,13 @@ const NUMBERS = {
   'false-alarm': (s) => [whole(100 * power(s, { n: 400 }).exactRate), '100'],
   'even-odds': (s) => [two(power(s).power), String(power(s).neededN), two(power(s, { n: 56 }).power)],
   'smaller-alpha': (s) => [power(s).power, power(s, { alpha: 0.01 }).power].map(three),
-  'biased-coin': (s) => [formatPercent(power(s).exactRate, 2), '0.80', String(power(s).neededN)],
+  'biased-coin': (s) => [
+    String(power(s).neededN),
+    '0.80',
+    String(s.n),
+    two(power(s).exactRate),
+    two(power(s).power),
+  ],
 };
 
 const lessons = Object.values(LESSONS).flat();

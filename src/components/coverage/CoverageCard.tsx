@@ -9,8 +9,10 @@ import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';
+import { PREDICT_FIRST } from '@/config/lessons';
 import { SHOWN_INTERVALS } from '@/models/coverage';
 import { coverageStore } from '@/stores/coverage';
+import { useAwaitsPrediction } from '@/stores/lessons';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
 
@@ -34,6 +36,8 @@ function Caption(): ReactNode {
   const [formula, verdict] = estimate ? describeInterval(run, estimate, level, decimals) : [];
   // The verdict waits for the bar, in a line that is kept for it.
   const working = formula && `${formula}\n${isGrowing ? '…' : verdict}`;
+  const method = `${describeMethod(run.setup, level, decimals)}${run.total > 0 ? ' Tap a bar for its working.' : ''}`;
+  const isPredicting = useAwaitsPrediction('coverage') && run.total === 0;
   useAnnouncement(inspected === undefined ? undefined : working);
   return (
     <SteadyView className="justify-center" style={{ minHeight: (isCompact ? 3.1 : 3.5) * plotFont }}>
@@ -44,8 +48,7 @@ function Caption(): ReactNode {
         centred
         tight
       >
-        {working ??
-          `${describeMethod(run.setup, level, decimals)}${run.total > 0 ? ' Tap a bar for its working.' : ''}`}
+        {isPredicting ? PREDICT_FIRST : (working ?? method)}
       </Txt>
     </SteadyView>
   );

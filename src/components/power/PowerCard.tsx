@@ -9,11 +9,12 @@ import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ViewTabs } from '@/components/ui/ViewTabs';
+import { PREDICT_FIRST } from '@/config/lessons';
 import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import { TARGET_POWER } from '@/models/power';
 import { describeNeededN, describeResult } from '@/models/powerView';
 import { chanceRange } from '@/stats/binomial';
-import { useIsAnswerHidden } from '@/stores/lessons';
+import { useAwaitsPrediction } from '@/stores/lessons';
 import { powerStore, toggleArea, type Area } from '@/stores/power';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
@@ -38,7 +39,7 @@ const AREAS: { area: Area; hue: Hue; name: string; meaning: string }[] = [
 /** While a lesson waits for a prediction, the sentences that would answer it are held back. */
 function useIsPredicting(): boolean {
   const hasNoTests = useStore(powerStore, ({ tally }) => tally.total === 0);
-  return useIsAnswerHidden('errors') && hasNoTests;
+  return useAwaitsPrediction('errors') && hasNoTests;
 }
 
 function Heading({ title, width }: { title: string; width: number }): ReactNode {
@@ -103,7 +104,7 @@ function Sentence(): ReactNode {
       style={{ minHeight: (isCompact || hasCaveat ? 3 : 2.2) * plotFont }}
     >
       <Txt testID="note-result" size={isCompact ? 12 : 14} centred tight>
-        {isPredicting ? 'Make your prediction first.' : sentence}
+        {isPredicting ? PREDICT_FIRST : sentence}
       </Txt>
     </SteadyView>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components/ui/Button';
+import { IconButton, type Action } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Segmented } from '@/components/ui/Segmented';
@@ -11,7 +11,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { LESSONS } from '@/config/lessons';
 import type { ModuleId } from '@/config/modules';
-import { closeLesson, lessonStore, openLesson, showAnswer } from '@/stores/lessons';
+import { closeLesson, lessonStore, openLesson, showAnswer, useLessonSetupIndex } from '@/stores/lessons';
 import { useLayout } from '@/theme/layout';
 import { keepTogether } from '@/utils/format';
 
@@ -24,9 +24,20 @@ function Answer({ children }: { children: string }): ReactNode {
   );
 }
 
+function TextButton({ name, label, onPress }: Action): ReactNode {
+  return (
+    <Touchable testID={`action-${name}`} label={label} onPress={onPress} className="justify-center">
+      <Txt variant="strong" size={13} tone="accentText">
+        {label}
+      </Txt>
+    </Touchable>
+  );
+}
+
 /** The open lesson or, until one is chosen or dismissed, an offer of the module's first. */
 export function LessonCard({ module }: { module: ModuleId }): ReactNode {
   const state = useStore(lessonStore, (lessons) => lessons[module]);
+  const setupIndex = useLessonSetupIndex(module);
   const { isCompact } = useLayout();
   // On a phone the card can fold down to its steps, to leave room for the controls.
   const [foldedAt, setFoldedAt] = useState<typeof state>();
@@ -88,24 +99,21 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
                   id: String(index + 1),
                   label: `Set ${index + 1}`,
                 }))}
-                value={state.setupIndex}
-                onChange={(setupIndex) => openLesson(module, state.index, setupIndex)}
+                value={setupIndex}
+                onChange={(next) => openLesson(module, state.index, next)}
               />
             )}
           </View>
-          {state.isAnswerShown ? (
+          {setupIndex < 0 ? (
+            <TextButton
+              name="restart"
+              label="The set-up has changed. Start again"
+              onPress={() => openLesson(module, state.index)}
+            />
+          ) : state.isAnswerShown ? (
             <Answer>{answer}</Answer>
           ) : (
-            <Touchable
-              testID="action-answer"
-              label="Show the answer"
-              onPress={() => showAnswer(module, state)}
-              className="justify-center"
-            >
-              <Txt variant="strong" size={13} tone="accentText">
-                Show the answer
-              </Txt>
-            </Touchable>
+            <TextButton name="answer" label="Show the answer" onPress={() => showAnswer(module, state)} />
           )}
         </>
       )}
