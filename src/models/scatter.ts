@@ -1,4 +1,4 @@
-import { leastSquares, lineThrough, type Fit, type Line, type Point } from '@/stats/regression';
+import { leastSquares, type Fit, type Point } from '@/stats/regression';
 import { roundTo, type Span } from '@/utils/numbers';
 import { fitToRange } from '@/utils/typedNumber';
 
@@ -114,16 +114,19 @@ export function pushOnR({ x, y }: Point, centre: Point): number {
   return Math.sign(roundTo((x - centre.x) * (y - centre.y), 9));
 }
 
-/** The student's own line passes through two handles, which slide up and down at these x. */
-export const HANDLE_XS = [15, 85] as const;
+/** The student's own line passes through two handles. */
+export type HandlePair = readonly [left: Point, right: Point];
 
-export function handlePoints(heights: readonly number[]): Point[] {
-  return HANDLE_XS.map((x, index) => ({ x, y: heights[index] }));
-}
+export const FIRST_HANDLES: HandlePair = [
+  { x: 15, y: 50 },
+  { x: 85, y: 50 },
+];
 
-export function lineOfHandles(heights: readonly number[]): Line {
-  const [left, right] = handlePoints(heights);
-  return lineThrough(left, right);
+/** A handle stops short of the other's x, so the line is never vertical. */
+export function withHandleAt([left, right]: HandlePair, index: number, { x, y }: Point): HandlePair {
+  return index === 0
+    ? [{ x: Math.min(x, right.x - 1), y }, right]
+    : [left, { x: Math.max(x, left.x + 1), y }];
 }
 
 export function describeFit(fit: Fit): string {

@@ -5,10 +5,13 @@ import {
   checkpoint,
   distance,
   EMPTY_DRAWING,
+  FIRST_HANDLES,
   loadSetup,
   MOST_POINTS,
   movePoint,
+  withHandleAt,
   type Drawing,
+  type HandlePair,
   type ScatterSetup,
 } from '@/models/scatter';
 import { leastSquares, type Fit, type Point } from '@/stats/regression';
@@ -21,15 +24,14 @@ interface ScatterState {
   fit: Fit;
   isDeleting: boolean;
   view: RegressionView;
-  /** The heights of the two handles on the student's own line. */
-  handles: readonly number[];
+  handles: HandlePair;
   /** Your line has its own switch for the best fit, which would otherwise give the answer away. */
   revealsBest: boolean;
   /** The point under a finger that is holding or dragging it. */
   active?: { index: number; phase: 'held' | 'dragging' };
 }
 
-const FIRST_LOOK = { isDeleting: false, view: 'fit', handles: [50, 50], revealsBest: false } as const;
+const FIRST_LOOK = { isDeleting: false, view: 'fit', handles: FIRST_HANDLES, revealsBest: false } as const;
 
 export const scatterStore = createStore<ScatterState>(() => ({
   drawing: EMPTY_DRAWING,
@@ -69,8 +71,8 @@ export function relocatePoint(index: number, change: Partial<Point>): void {
   });
 }
 
-export function moveHandle(index: number, height: number): void {
-  setState(({ handles }) => ({ handles: handles.map((each, i) => (i === index ? height : each)) }));
+export function moveHandle(index: number, to: Point): void {
+  setState(({ handles }) => ({ handles: withHandleAt(handles, index, to) }));
 }
 
 export function loadScatter(setup: ScatterSetup): void {

@@ -1,4 +1,4 @@
-import { checkpoint, distance, handlePoints, movePoint, removePoint } from '@/models/scatter';
+import { checkpoint, distance, movePoint, removePoint } from '@/models/scatter';
 import {
   beginTouch,
   draggedTo,
@@ -29,7 +29,7 @@ function finish(): void {
 export function pressCanvas(at: Point, unitsPerPt: number, hasHandles: boolean): void {
   const { drawing, handles } = scatterStore.getState();
   clearTimeout(holdTimer);
-  touch = beginTouch(at, unitsPerPt, drawing.points, hasHandles ? handlePoints(handles) : []);
+  touch = beginTouch(at, unitsPerPt, drawing.points, hasHandles ? handles : []);
   hasMovedPoint = false;
   holdTimer = setTimeout(() => {
     touch = touch && holdTouch(touch);
@@ -43,7 +43,7 @@ export function dragOnCanvas(finger: Point): void {
   if (touch?.phase !== 'dragging' || !touch.grabbed) return;
   const { kind, index, from } = touch.grabbed;
   const to = draggedTo(from, touch.start, finger);
-  if (kind === 'handle') return moveHandle(index, to.y);
+  if (kind === 'handle') return moveHandle(index, to);
 
   if (scatterStore.getState().active?.phase !== 'dragging')
     scatterStore.setState({ active: { index, phase: 'dragging' } });

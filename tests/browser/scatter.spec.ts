@@ -101,6 +101,22 @@ test('Your line is dragged by its handles, down to the least possible sum', asyn
   await app.expectStats({ n: '3', r: '1.000' });
 });
 
+test('Your line can reach a best fit that leaves the canvas', async ({ app, page }) => {
+  await app.open('/regression');
+  await app.tap('action-presets', 'choice-preset-wrong-model', 'choice-view-yours');
+  // Both lie on ŷ = −22 + 1.1x.
+  await app.drag(await app.onCanvas(15, 50), await app.onCanvas(30, 11));
+  await app.drag(await app.onCanvas(85, 50), await app.onCanvas(80, 66));
+  await expect(page.getByText('Squares 528.0')).toBeVisible();
+});
+
+test('a message about x stays while y is typed', async ({ app }) => {
+  await app.open('/correlation');
+  await app.type('x', '12,345');
+  await app.type('y', 20);
+  await expect(app.get('problem-x')).toBeVisible();
+});
+
 test('a new plot hides the best fit from Your line again', async ({ app }) => {
   await app.open('/regression');
   await app.tap('action-offer', 'choice-view-yours', 'toggle-line');

@@ -21,7 +21,14 @@ import {
 } from '@/stores/coverage';
 import { changePower, powerStore, resetTests, runTests, slidePower } from '@/stores/power';
 import { samplingStores } from '@/stores/sampling';
-import { editDrawing, loadScatter, placePoint, relocatePoint, scatterStore } from '@/stores/scatter';
+import {
+  editDrawing,
+  loadScatter,
+  moveHandle,
+  placePoint,
+  relocatePoint,
+  scatterStore,
+} from '@/stores/scatter';
 import { dragOnCanvas, pressCanvas, releaseCanvas } from '@/stores/scatterTouch';
 
 import { expectNoNaN, valueIn } from '../support/helpers';
@@ -147,6 +154,7 @@ test('the scatterplot survives random actions', () => {
       call(placePoint, point),
       call(loadScatter, setup),
       call(editDrawing, fc.constantFrom(...edits)),
+      call(moveHandle, fc.nat(1), point),
       call(relocatePoint, fc.nat(20), point),
       call(pressCanvas, finger, fc.constant(0.3), fc.boolean()),
       call(dragOnCanvas, finger),
@@ -160,6 +168,7 @@ test('the scatterplot survives random actions', () => {
         handles,
       } = scatterStore.getState();
       expectNoNaN([fit, handles]);
+      expect(handles[0].x).toBeLessThan(handles[1].x);
       expect(fit).toEqual(leastSquares(points));
       expect(points.length <= 200 && selected < points.length).toBe(true);
       expect(points.every(({ x, y }) => Math.min(x, y) >= 0 && Math.max(x, y) <= 100)).toBe(true);

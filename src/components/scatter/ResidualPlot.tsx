@@ -46,7 +46,13 @@ export function ResidualPlot({ size }: { size: Size }): ReactNode {
       x={CANVAS}
       y={spanAround(0, reach)}
       touch={{ onDown: select }}
-      hint={line ? undefined : 'Add points in Best fit to see their residuals'}
+      hint={
+        line
+          ? undefined
+          : fit.kind === 'too-few'
+            ? 'Add points in Best fit to see their residuals'
+            : 'With no line, there are no residuals'
+      }
     >
       <YAxis />
       <XAxis ticks={GRID_TICKS} />

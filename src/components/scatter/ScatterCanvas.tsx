@@ -5,7 +5,8 @@ import { Dots, StraightLine } from '@/components/plot/marks';
 import { pointDiameter, SquarePlot } from '@/components/plot/SquarePlot';
 import { CanvasGrid } from '@/components/shell/CanvasGrid';
 import type { Size } from '@/components/ui/Measured';
-import { CANVAS, describeFit, fitWithout, lineOfHandles } from '@/models/scatter';
+import { CANVAS, describeFit, fitWithout } from '@/models/scatter';
+import { lineThrough } from '@/stats/regression';
 import { scatterStore } from '@/stores/scatter';
 import { useDecimals } from '@/stores/settings';
 import { formatCountOf, formatEquation, formatFixed } from '@/utils/format';
@@ -25,7 +26,7 @@ export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }):
   const ringed = points[active?.index ?? selected ?? -1];
   const lineWithout =
     mode === 'fit' && showLine && selected !== undefined && fitWithout(points, selected).line;
-  const residualsFrom = mode === 'yours' ? lineOfHandles(handles) : fit.line;
+  const residualsFrom = mode === 'yours' ? lineThrough(...handles) : fit.line;
   const centre = mode === 'correlation' && fit.centre;
   const summary = [
     `Scatterplot of ${formatCountOf(points.length, 'point')}`,

@@ -7,8 +7,8 @@ import { Measured } from '@/components/ui/Measured';
 import { SteadyView } from '@/components/ui/SteadyView';
 import { Txt } from '@/components/ui/Txt';
 import { ViewTabs } from '@/components/ui/ViewTabs';
-import { describeFit, lineOfHandles, pushOnR } from '@/models/scatter';
-import { squaredError } from '@/stats/regression';
+import { describeFit, pushOnR } from '@/models/scatter';
+import { lineThrough, squaredError } from '@/stats/regression';
 import { scatterStore, type RegressionView } from '@/stores/scatter';
 import { useDecimals } from '@/stores/settings';
 import { useLayout } from '@/theme/layout';
@@ -77,7 +77,7 @@ function RegressionReading(): ReactNode {
   const decimals = useDecimals();
   const isBeside = useLayout().arrangement === 'short';
   if (view === 'yours') {
-    const own = lineOfHandles(handles);
+    const own = lineThrough(...handles);
     const least = fit.line ? squaredError(fit.line, points) : NaN;
     return (
       <Reading

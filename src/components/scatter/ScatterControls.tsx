@@ -7,7 +7,7 @@ import { RunButtons } from '@/components/shell/RunButtons';
 import { FieldRow } from '@/components/ui/NumberFields';
 import { Toggle, ToggleRow } from '@/components/ui/Toggle';
 import { COORDINATE } from '@/models/parameters';
-import { clearPoints, HANDLE_XS, undo } from '@/models/scatter';
+import { clearPoints, undo } from '@/models/scatter';
 import { changeDrawing, editDrawing, moveHandle, scatterStore } from '@/stores/scatter';
 import { useLayout } from '@/theme/layout';
 
@@ -67,13 +67,13 @@ export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode
 export function HandleFields(): ReactNode {
   const handles = useStore(scatterStore, (state) => (state.view === 'yours' ? state.handles : undefined));
   if (!handles) return null;
-  const fields = HANDLE_XS.map((x, index) => ({
+  const fields = handles.map(({ x, y }, index) => ({
     name: `handle-${index + 1}`,
     label: `Height of your line at x = ${x}`,
     symbol: `ŷ at ${x}`,
     range: COORDINATE,
-    value: handles[index],
-    onChange: (height: number) => moveHandle(index, height),
+    value: y,
+    onChange: (height: number) => moveHandle(index, { x, y: height }),
   }));
   return <FieldRow fields={fields} />;
 }

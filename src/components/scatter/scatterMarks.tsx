@@ -4,9 +4,9 @@ import { useFrame, useYScale } from '@/components/plot/frame';
 import { Stroke } from '@/components/plot/ink';
 import { Labels, X_BAR } from '@/components/plot/Labels';
 import { Boxes, Dots, Segments, StraightLine, type Box } from '@/components/plot/marks';
-import { px } from '@/components/plot/paths';
-import { CANVAS, handlePoints, lineOfHandles, pushOnR } from '@/models/scatter';
-import { predict, residual, type Line, type Point } from '@/stats/regression';
+import { pathOf, polyline, px } from '@/components/plot/paths';
+import { CANVAS, pushOnR, type HandlePair } from '@/models/scatter';
+import { lineThrough, predict, residual, type Line, type Point } from '@/stats/regression';
 import { formatPlain } from '@/utils/format';
 
 const [LOW, HIGH] = CANVAS;
@@ -79,14 +79,8 @@ export function PushDots({
 }
 
 /** The student's line and its squared residuals, each square on the side of its point away from the line. */
-export function OwnLine({
-  points,
-  handles,
-}: {
-  points: readonly Point[];
-  handles: readonly number[];
-}): ReactNode {
-  const line = lineOfHandles(handles);
+export function OwnLine({ points, handles }: { points: readonly Point[]; handles: HandlePair }): ReactNode {
+  const line = lineThrough(...handles);
   const squares = points.map((point): Box => {
     const gap = residual(line, point);
     const reach = line.slope > 0 ? -gap : gap;
@@ -108,16 +102,28 @@ export function OwnLine({
   );
 }
 
-export function Handles({ handles }: { handles: readonly number[] }): ReactNode {
+const DIRECTIONS = [
+  [0, 1],
+  [0, -1],
+  [1, 0],
+  [-1, 0],
+];
+
+export function Handles({ handles }: { handles: HandlePair }): ReactNode {
   const { x, weight } = useFrame();
   const y = useYScale();
-  const points = handlePoints(handles);
-  const arrow = (point: Point, direction: number): string =>
-    `M${px(x(point.x) - 4 * weight)} ${px(y(point.y) + direction * 3 * weight)}l${4 * weight} ${direction * 4 * weight}l${4 * weight} ${-direction * 4 * weight}`;
+  const arrows = (handle: Point): string =>
+    pathOf(DIRECTIONS, ([dx, dy]) => {
+      const corner = (out: number, aside: number): Point => ({
+        x: x(handle.x) + weight * (out * dx + aside * dy),
+        y: y(handle.y) + weight * (out * dy + aside * dx),
+      });
+      return polyline([corner(6.3, -2.2), corner(8.5, 0), corner(6.3, 2.2), corner(8.5, 0), corner(0, 0)]);
+    });
   return (
     <>
-      <Dots points={points} tone="blue" diameter={26} />
-      <Stroke d={points.map((point) => arrow(point, 1) + arrow(point, -1)).join('')} tone="page" width={2} />
+      <Dots points={handles} tone="blue" diameter={26} />
+      <Stroke d={pathOf(handles, arrows)} tone="page" width={1.5} />
     </>
   );
 }
