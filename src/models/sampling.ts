@@ -1,5 +1,5 @@
 import { binomialCounts, binomialProbabilities } from '@/stats/binomial';
-import { binIndex, countInBins, latticeBins, type Bins } from '@/stats/bins';
+import { binIndex, countInBins, latticeBins, latticeBinsFromTop, type Bins } from '@/stats/bins';
 import type { Normal } from '@/stats/normal';
 import { bernoulliSample, resample, resampledSum, type Random } from '@/stats/random';
 import { momentsOf, NO_MOMENTS, standardError, sum, type Moments } from '@/stats/summary';
@@ -37,7 +37,9 @@ function exactShares(bins: Bins, n: number, p: number): number[] {
 
 export function startRun(population: Population, n: number): SamplingRun {
   const se = standardError(population.sd, n);
-  const bins = latticeBins(...population.extent, population.step / n, se / BINS_PER_SE);
+  // The bins start at the end where means crowd, so that no tall bar stands over impossible values.
+  const layBins = population.skew < 0 ? latticeBinsFromTop : latticeBins;
+  const bins = layBins(...population.extent, population.step / n, se / BINS_PER_SE);
   const theory = { mean: population.mean, sd: se, skew: population.skew / Math.sqrt(n) };
   const exact = population.kind === 'prop' ? exactShares(bins, n, population.mean) : undefined;
   const plan = { population, n, bins, theory, exact };

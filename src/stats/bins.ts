@@ -18,6 +18,12 @@ export function latticeBins(min: number, max: number, step: number, widest: numb
   return binsReaching((Math.ceil(min / step - 0.5) - 0.5) * step, width, max);
 }
 
+/** The same, but laid from `max` downwards, so that the bin that overhangs is at the low end. */
+export function latticeBinsFromTop(min: number, max: number, step: number, widest: number): Bins {
+  const mirrored = latticeBins(-max, -min, step, widest);
+  return { ...mirrored, start: -binEdge(mirrored, mirrored.count) };
+}
+
 export function binEdge({ start, width }: Bins, index: number): number {
   return start + index * width;
 }

@@ -65,6 +65,12 @@ describe('bins', () => {
     expect(new Set(held.slice(0, -1)).size).toBe(1);
   });
 
+  test.each([2, 5, 30])('no bar of a percentage that crowds at 100 stands above it, at n = %d', (n) => {
+    const population = dataset('drinking-water');
+    const { bins } = startRun(population, n).plan;
+    expect(binEdge(bins, bins.count)).toBeCloseTo(100 + population.step / n / 2, 9);
+  });
+
   test('29 of 100 lands in the bar for 0.29', () => {
     const { bins } = startRun(binaryPopulation(0.5), 100).plan;
     expect(binEdge(bins, binIndex(bins, 29 / 100) + 0.5)).toBeCloseTo(0.29, 12);
