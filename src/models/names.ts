@@ -8,8 +8,15 @@ export function nameProblem(name: string): string | undefined {
   return length > LONGEST_NAME ? `Use at most ${LONGEST_NAME} characters. This has ${length}.` : undefined;
 }
 
-/** Names that read the same are the same, whatever their case, spacing or encoding of accents. */
+/** Names that read the same are the same, whatever their case, spacing, style of quotes or encoding of accents. */
 export function isSameName(a: string, b: string): boolean {
-  const fold = (name: string): string => name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  const fold = (name: string): string =>
+    name
+      .normalize('NFC')
+      .trim()
+      .replace(/\s+/g, ' ')
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .toLowerCase();
   return fold(a) === fold(b);
 }

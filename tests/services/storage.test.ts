@@ -55,6 +55,11 @@ describe('names', () => {
     await expect(plots.save(plotRecord(name), false)).rejects.toBeInstanceOf(NameTakenError);
   });
 
+  test('the curly apostrophe that an iPhone types is the same as a straight one', async () => {
+    const { plots } = open({ plots: [plotRecord("Monday's")] });
+    await expect(plots.save(plotRecord('Monday’s'), false)).rejects.toBeInstanceOf(NameTakenError);
+  });
+
   test('overwriting keeps the id and the date of creation', async () => {
     const { plots } = open({ plots: [plotRecord('A')] });
     const later = { points: [], updatedAt: '2027-02-01T00:00:00.000Z' };
