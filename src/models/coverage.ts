@@ -141,5 +141,5 @@ export function runningCoverage(
 export function coverageAxis({ kind, mu, sigma, p }: CoverageSetup): Span {
   if (kind === 'mean') return spanAround(mu, 1.5 * sigma);
   const [low, high] = spanAround(p, Math.max(0.2, 1.5 * bernoulliSd(p)));
-  return [Math.max(-0.2, low), Math.min(1.2, high)];
+  return [Math.max(-0.1, low), Math.min(1.1, high)];
 }

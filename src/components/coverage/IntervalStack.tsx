@@ -46,7 +46,7 @@ export function IntervalStack({ size: { width, height } }: { size: Size }): Reac
   const settled = duration > 0 ? rows.slice(1) : rows;
   const rowCount = ROW_COUNTS.find((count) => count >= rows.length) ?? SHOWN_INTERVALS;
   const { hit, low, high } = run.scores[level];
-  const misses = `missed ${formatCount(low)} low · ${formatCount(high)} high`;
+  const misses = `missed ${formatCount(low)} low and ${formatCount(high)} high, of ${formatCount(total)}`;
 
   const hasSampleHeading = height >= LEAST_LINES_FOR_HEADING * plotFont;
   const stripHeight = Math.round(Math.max(1.7 * plotFont, 0.085 * height));

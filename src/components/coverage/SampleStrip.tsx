@@ -21,8 +21,8 @@ function Values({ values }: { values: readonly number[] }): ReactNode {
       <DotStrip values={inView} />
       <Labels
         labels={[
-          below > 0 && { halo: true, text: `← ${below} more`, x: left, y, anchor: 'start', tone: 'blueText' },
-          above > 0 && { halo: true, text: `${above} more →`, x: right, y, anchor: 'end', tone: 'blueText' },
+          below > 0 && { halo: true, text: `← ${below} more`, x: left, y, anchor: 'start', tone: 'muted' },
+          above > 0 && { halo: true, text: `${above} more →`, x: right, y, anchor: 'end', tone: 'muted' },
         ]}
       />
     </>

@@ -9,6 +9,9 @@ import { PARAMETER_SYMBOLS } from '@/models/parameters';
 import type { Estimate } from '@/stats/intervals';
 import { decimalsToShow, formatFixed, formatPercent, formatSpread } from '@/utils/format';
 
+/** A proportion's SE is so small that, without these, the working would not multiply out. */
+const GUARD_DIGITS = 2;
+
 export function symbolOf({ kind }: CoverageSetup): string {
   return PARAMETER_SYMBOLS[kind];
 }
@@ -33,7 +36,7 @@ export function describeInterval(
   const working =
     setup.kind === 'mean'
       ? `x̄ ± t*·s/√n = ${shown(estimate.value)} ± ${multiplier} × ${formatSpread(estimate.sd, decimals)}/√${setup.n}`
-      : `p̂ ± z*·√(p̂(1−p̂)/n) = ${shown(estimate.value)} ± ${multiplier} × ${formatSpread(estimate.se, decimals)}`;
+      : `p̂ ± z*·√(p̂(1−p̂)/n) = ${shown(estimate.value)} ± ${multiplier} × ${formatSpread(estimate.se, decimals + GUARD_DIGITS)}`;
   const verdict = outcome === 'hit' ? 'captures' : 'misses';
   return [
     working,

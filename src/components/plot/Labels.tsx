@@ -68,8 +68,10 @@ const Letters = memo(function Letters({
   const palette = usePalette();
   const fontSize = size ?? font;
   const type = { y: Math.round(0.35 * fontSize), textAnchor: anchor, fontFamily: FONTS.bold, fontSize };
+  const bar = lineBetween(-0.27 * font, -0.4 * font, 0.27 * font, -0.4 * font);
   return (
     <>
+      {halo && overbar && <Stroke d={bar} tone="page" width={4.5} />}
       {halo && (
         <Text {...type} stroke={palette.page} strokeWidth={3.5}>
           {text}
@@ -78,14 +80,7 @@ const Letters = memo(function Letters({
       <Text {...type} fill={palette[tone]}>
         {text}
       </Text>
-      {overbar && (
-        <Stroke
-          d={lineBetween(-0.27 * font, -0.4 * font, 0.27 * font, -0.4 * font)}
-          tone={tone}
-          width={(0.1 * font) / weight}
-          flat
-        />
-      )}
+      {overbar && <Stroke d={bar} tone={tone} width={(0.1 * font) / weight} flat />}
     </>
   );
 });

@@ -56,9 +56,13 @@ function fitLabels(
       isNearTick: x(tick) > half / 2 && x(tick) < width - half / 2,
     };
   });
-  const widest = 2 * Math.max(...labels.map(({ half }) => half)) + 0.6 * font;
+  const gap = 0.6 * font;
+  const widest = 2 * Math.max(...labels.map(({ half }) => half)) + gap;
   const stride = ticks.length > 1 ? Math.ceil(widest / (x(ticks[1]) - x(ticks[0]))) : 1;
-  return labels.filter((label, index) => index % stride === 0 && label.isNearTick);
+  const kept = labels.filter((label, index) => index % stride === 0 && label.isNearTick);
+  // The last label may have been nudged in from the edge, towards its neighbour.
+  const [before, last] = kept.slice(-2);
+  return last && last.x - before.x < last.half + before.half + gap ? kept.slice(0, -1) : kept;
 }
 
 /** The baseline and vertical grid lines. `bare` leaves the labels to a plot below that shares the axis. */

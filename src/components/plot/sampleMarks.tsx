@@ -51,6 +51,7 @@ export function SampleMean({ at, mu }: { at: number; mu: number }): ReactNode {
         labels={[
           isWithin(at, x.span) && {
             ...X_BAR,
+            halo: true,
             x: x(at) + side * 0.8 * font,
             y: top + 0.45 * font,
             tone: 'yellowText',

@@ -22,5 +22,13 @@ export function ParameterRule({ at, symbol }: { at: number; symbol?: string }): 
 
 /** The slice of the axis that the zoomed panel shows. */
 export function ZoomBand({ span: [from, to] }: { span: Span }): ReactNode {
-  return <Boxes testID="mark-zoom" boxes={[[from, -Infinity, to, Infinity]]} tone="purple" opacity={0.2} />;
+  return (
+    <Boxes
+      testID="mark-zoom"
+      boxes={[[from, -Infinity, to, Infinity]]}
+      tone="purple"
+      opacity={0.3}
+      outlined
+    />
+  );
 }

@@ -45,10 +45,10 @@ export function PopulationPanel({
     <>
       <PlotHeading title={unit ? `Population (${unit})` : 'Population'} detail={detail} width={size.width} />
       {population.kind === 'mean' ? (
-        <Plot {...shared} x={axis} y={[0, Math.max(...population.counts)]}>
-          {zoomed && <ZoomBand span={zoomed} />}
+        <Plot {...shared} x={axis} y={[0, 1.15 * Math.max(...population.counts)]}>
           <XAxis bare={!hasTickLabels} unit={population.dataset.unit} />
           <Bars bins={population.bins} heights={population.counts} tone="blue" />
+          {zoomed && <ZoomBand span={zoomed} />}
           <ParameterRule at={mean} symbol="μ" />
         </Plot>
       ) : (
