@@ -19,7 +19,7 @@ import { showNotice } from '@/utils/notices';
 
 export type RegressionView = 'fit' | 'residuals' | 'yours';
 
-interface ScatterState {
+export interface ScatterState {
   drawing: Drawing;
   fit: Fit;
   isDeleting: boolean;

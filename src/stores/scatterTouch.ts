@@ -68,7 +68,11 @@ export function cancelCanvasTouch(): void {
   finish();
 }
 
+export function isGrabbing(): boolean {
+  return touch?.grabbed !== undefined;
+}
+
 /** Whether a Back event now is really a drag that began near the screen's edge. */
 export function isDragInProgress(): boolean {
-  return touch?.grabbed !== undefined || Date.now() - cancelledAt < BACK_GUARD_MS;
+  return isGrabbing() || Date.now() - cancelledAt < BACK_GUARD_MS;
 }

@@ -1,6 +1,5 @@
-import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import throttle from 'throttleit';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/Button';
@@ -15,9 +14,9 @@ import { useDecimals } from '@/stores/settings';
 import { formatEquation } from '@/utils/format';
 
 import { formatFitValue } from './formatFitValue';
+import { usePacedScatter } from './usePacedScatter';
 
 const AXES = ['x', 'y'] as const;
-const READING_MS = 200;
 
 function CoordinateFields({
   point,
@@ -62,14 +61,8 @@ function NewPoint(): ReactNode {
   );
 }
 
-/** Text fields are slow to update, and a dragged point already has its coordinates beside it. */
-function followAtReadingPace(onChange: () => void): () => void {
-  const paced = throttle(onChange, READING_MS);
-  return scatterStore.subscribe(({ active }) => (active ? paced() : onChange()));
-}
-
 function SelectedPoint({ index }: { index: number }): ReactNode {
-  const { drawing, fit } = useSyncExternalStore(followAtReadingPace, scatterStore.getState);
+  const { drawing, fit } = usePacedScatter();
   const decimals = useDecimals();
   const point = drawing.points[index];
   if (!point) return null;

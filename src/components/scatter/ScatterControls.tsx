@@ -12,6 +12,7 @@ import { changeDrawing, editDrawing, moveHandle, scatterStore } from '@/stores/s
 import { useLayout } from '@/theme/layout';
 
 import { PointEditor } from './PointEditor';
+import { usePacedScatter } from './usePacedScatter';
 
 /** Where the controls scroll, a selected point's editor moves to the top, so that tapping a point shows its figures. */
 export function useEditorLeads(): boolean {
@@ -65,8 +66,8 @@ export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode
 
 /** The typed way to move the two handles of Your line. */
 export function HandleFields(): ReactNode {
-  const handles = useStore(scatterStore, (state) => (state.view === 'yours' ? state.handles : undefined));
-  if (!handles) return null;
+  const { view, handles } = usePacedScatter();
+  if (view !== 'yours') return null;
   const fields = handles.map(({ x, y }, index) => ({
     name: `handle-${index + 1}`,
     label: `Height of your line at x = ${x}`,
