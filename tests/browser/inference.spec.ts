@@ -120,3 +120,13 @@ test('a message under the last field in view is scrolled into sight', async ({ a
   await app.type('mu', '50,000');
   await expect(app.get('problem-mu')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('a tap on the edge of the thumb keeps the tally', async ({ app, page }) => {
+  await app.open('/coverage');
+  await app.tap('action-simulate-100');
+  // log(30/2) / log(500/2)
+  const thumb = await app.within('slider-n', 0.49);
+  await page.touchscreen.tap(thumb.x + 8, thumb.y);
+  await app.tap('action-simulate-100');
+  await app.expectStats({ count: '200' });
+});

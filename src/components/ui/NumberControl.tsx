@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import { useLayout } from '@/theme/layout';
 import type { SliderTrack } from '@/utils/sliderTrack';
@@ -41,8 +41,22 @@ export function NumberControl({
     latest.current = next;
     onChange(next);
   };
-  const step = (direction: 1 | -1): void =>
-    change(fitToRange(latest.current + direction * track.step, range));
+  const step = (direction: 1 | -1): void => {
+    // A dataset's p lies between two steps, and the nearer one must not be skipped.
+    const nearest = fitToRange(latest.current, range);
+    const isAhead = Math.sign(nearest - latest.current) === direction;
+    change(isAhead ? nearest : fitToRange(nearest + direction * track.step, range));
+  };
+  const release = (): void => {
+    setDragged(undefined);
+    // A thumb that was touched but not moved changes nothing.
+    if (reached.current !== undefined) change(reached.current);
+    reached.current = undefined;
+  };
+  // A rotation takes the slider from under the finger, so it ends the drag.
+  const interrupt = useEffectEvent(release);
+  useEffect(() => () => interrupt(), [arrangement]);
+
   const shown = dragged ?? value;
   const isInline = arrangement === 'portrait';
 
@@ -70,12 +84,7 @@ export function NumberControl({
           setDragged(next);
           onSlide?.(next);
         }}
-        onRelease={() => {
-          setDragged(undefined);
-          // A thumb that was touched but not moved changes nothing.
-          if (reached.current !== undefined) change(reached.current);
-          reached.current = undefined;
-        }}
+        onRelease={release}
       />
       <IconButton
         name={`${name}-up`}
@@ -89,7 +98,7 @@ export function NumberControl({
   );
   const caption =
     isInline && isCompact ? (
-      <Txt variant="strong" tight style={{ minWidth: 20 }}>
+      <Txt variant="strong" tight centred style={{ minWidth: 28 }}>
         {symbol}
       </Txt>
     ) : (

@@ -33,7 +33,7 @@ export function Segmented<Value>({
   return (
     <View className="flex-row items-center gap-1.5">
       {symbol && (
-        <Txt variant="strong" style={{ minWidth: 20 * scale }}>
+        <Txt variant="strong" centred style={{ minWidth: 28 * scale }}>
           {symbol}
         </Txt>
       )}

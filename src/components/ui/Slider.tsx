@@ -39,7 +39,6 @@ export function Slider({
         value={stop}
         maximumValue={lastStop}
         step={1}
-        tapToSeek
         onValueChange={onSlide}
         onSlidingComplete={onRelease}
         minimumTrackTintColor={palette.accent}

@@ -14,6 +14,7 @@ const ARROWS: Record<string, 1 | -1 | undefined> = {
 };
 
 const DRAG_SLOP = 6;
+const THUMB_SIZE = 22;
 
 /** A finger may be starting a scroll, so the stop under it waits until it moves sideways or lifts. */
 interface Press {
@@ -57,7 +58,10 @@ function listen(input: HTMLInputElement, latest: RefObject<SliderProps>, signal:
     if (press?.isLive === false && Math.abs(clientX - press.startX) > DRAG_SLOP) goLive();
   });
   on('pointerup', () => {
-    goLive();
+    // A tap on the track moves the thumb there, but a tap on the thumb leaves it.
+    const { stop, lastStop } = latest.current;
+    const distance = (Math.abs((press?.waiting ?? stop) - stop) / lastStop) * input.clientWidth;
+    if (distance > 0.7 * THUMB_SIZE) goLive();
     release();
   });
   on('pointercancel', release);
@@ -100,7 +104,7 @@ export function Slider(props: SliderProps): ReactNode {
       data-testid={`slider-${name}`}
       aria-label={label}
       max={lastStop}
-      style={{ fontSize: 22 * scale }}
+      style={{ fontSize: THUMB_SIZE * scale }}
     />
   );
 }
