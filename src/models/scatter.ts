@@ -16,13 +16,28 @@ export interface ScatterSetup {
   showResiduals: boolean;
 }
 
+/** The student's own line passes through two handles. */
+export type HandlePair = readonly [left: Point, right: Point];
+
+const FIRST_HANDLES: HandlePair = [
+  { x: 15, y: 50 },
+  { x: 85, y: 50 },
+];
+
 export interface Drawing extends ScatterSetup {
+  handles: HandlePair;
   selected?: number;
   /** What Undo returns to, oldest first. Only a load records the switches, as only it changes them. */
-  past: (Pick<ScatterSetup, 'points'> & Partial<ScatterSetup>)[];
+  past: (Pick<Drawing, 'points' | 'handles'> & Partial<ScatterSetup>)[];
 }
 
-export const EMPTY_DRAWING: Drawing = { points: [], showLine: true, showResiduals: false, past: [] };
+export const EMPTY_DRAWING: Drawing = {
+  points: [],
+  showLine: true,
+  showResiduals: false,
+  handles: FIRST_HANDLES,
+  past: [],
+};
 
 export function distance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
@@ -49,10 +64,8 @@ export function nearestIndex(points: readonly Point[], to: Point, within: number
 }
 
 /** Marks the start of one undoable edit. */
-export function checkpoint(
-  drawing: Drawing,
-  entry: Drawing['past'][number] = { points: drawing.points },
-): Drawing {
+export function checkpoint(drawing: Drawing, switches?: Partial<ScatterSetup>): Drawing {
+  const entry = { ...switches, points: drawing.points, handles: drawing.handles };
   return { ...drawing, past: [...drawing.past, entry].slice(-UNDO_DEPTH) };
 }
 
@@ -89,7 +102,12 @@ export function setupOf({ points, showLine, showResiduals }: ScatterSetup): Scat
 }
 
 export function loadSetup(drawing: Drawing, setup: ScatterSetup): Drawing {
-  return { ...checkpoint(drawing, setupOf(drawing)), ...setupOf(setup), selected: undefined };
+  return {
+    ...checkpoint(drawing, setupOf(drawing)),
+    ...setupOf(setup),
+    handles: FIRST_HANDLES,
+    selected: undefined,
+  };
 }
 
 export function undo(drawing: Drawing): Drawing {
@@ -114,19 +132,12 @@ export function pushOnR({ x, y }: Point, centre: Point): number {
   return Math.sign(roundTo((x - centre.x) * (y - centre.y), 9));
 }
 
-/** The student's own line passes through two handles. */
-export type HandlePair = readonly [left: Point, right: Point];
-
-export const FIRST_HANDLES: HandlePair = [
-  { x: 15, y: 50 },
-  { x: 85, y: 50 },
-];
-
-/** A handle stops short of the other's x, so the line is never vertical. */
-export function withHandleAt([left, right]: HandlePair, index: number, { x, y }: Point): HandlePair {
-  return index === 0
-    ? [{ x: Math.min(x, right.x - 1), y }, right]
-    : [left, { x: Math.max(x, left.x + 1), y }];
+/** Takes no checkpoint. A handle stops short of the other's x, so the line is never vertical. */
+export function moveHandle(drawing: Drawing, index: number, { x, y }: Point): Drawing {
+  const [left, right] = drawing.handles;
+  const handles: HandlePair =
+    index === 0 ? [{ x: Math.min(x, right.x - 1), y }, right] : [left, { x: Math.max(x, left.x + 1), y }];
+  return { ...drawing, handles };
 }
 
 export function describeFit(fit: Fit): string {

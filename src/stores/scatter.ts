@@ -5,13 +5,11 @@ import {
   checkpoint,
   distance,
   EMPTY_DRAWING,
-  FIRST_HANDLES,
   loadSetup,
   MOST_POINTS,
+  moveHandle,
   movePoint,
-  withHandleAt,
   type Drawing,
-  type HandlePair,
   type ScatterSetup,
 } from '@/models/scatter';
 import { leastSquares, type Fit, type Point } from '@/stats/regression';
@@ -24,14 +22,13 @@ export interface ScatterState {
   fit: Fit;
   isDeleting: boolean;
   view: RegressionView;
-  handles: HandlePair;
   /** Your line has its own switch for the best fit, which would otherwise give the answer away. */
   revealsBest: boolean;
   /** The point under a finger that is holding or dragging it. */
   active?: { index: number; phase: 'held' | 'dragging' };
 }
 
-const FIRST_LOOK = { isDeleting: false, view: 'fit', handles: FIRST_HANDLES, revealsBest: false } as const;
+const FIRST_LOOK = { isDeleting: false, view: 'fit', revealsBest: false } as const;
 
 export const scatterStore = createStore<ScatterState>(() => ({
   drawing: EMPTY_DRAWING,
@@ -71,8 +68,11 @@ export function relocatePoint(index: number, change: Partial<Point>): void {
   });
 }
 
-export function moveHandle(index: number, to: Point): void {
-  setState(({ handles }) => ({ handles: withHandleAt(handles, index, to) }));
+export function setHandleHeight(index: number, y: number): void {
+  editDrawing((drawing) => {
+    const from = drawing.handles[index];
+    return from.y === y ? drawing : moveHandle(checkpoint(drawing), index, { ...from, y });
+  });
 }
 
 export function loadScatter(setup: ScatterSetup): void {

@@ -1,4 +1,4 @@
-import { checkpoint, distance, movePoint, removePoint } from '@/models/scatter';
+import { checkpoint, distance, moveHandle, movePoint, removePoint } from '@/models/scatter';
 import {
   beginTouch,
   draggedTo,
@@ -10,13 +10,13 @@ import {
 } from '@/models/scatterTouch';
 import type { Point } from '@/stats/regression';
 
-import { changeDrawing, editDrawing, moveHandle, placePoint, scatterStore } from './scatter';
+import { changeDrawing, editDrawing, placePoint, scatterStore } from './scatter';
 
 // Android's edge swipe cancels the touch first and reports Back when the finger lifts.
 const BACK_GUARD_MS = 1500;
 
 let touch: CanvasTouch | undefined;
-let hasMovedPoint = false;
+let hasMoved = false;
 let holdTimer: ReturnType<typeof setTimeout> | undefined;
 let cancelledAt = -Infinity;
 
@@ -27,10 +27,10 @@ function finish(): void {
 }
 
 export function pressCanvas(at: Point, unitsPerPt: number, hasHandles: boolean): void {
-  const { drawing, handles } = scatterStore.getState();
+  const { points, handles } = scatterStore.getState().drawing;
   clearTimeout(holdTimer);
-  touch = beginTouch(at, unitsPerPt, drawing.points, hasHandles ? handles : []);
-  hasMovedPoint = false;
+  touch = beginTouch(at, unitsPerPt, points, hasHandles ? handles : []);
+  hasMoved = false;
   holdTimer = setTimeout(() => {
     touch = touch && holdTouch(touch);
     if (touch?.phase === 'held' && touch.grabbed)
@@ -43,15 +43,14 @@ export function dragOnCanvas(finger: Point): void {
   if (touch?.phase !== 'dragging' || !touch.grabbed) return;
   const { kind, index, from } = touch.grabbed;
   const to = draggedTo(from, touch.start, finger);
-  if (kind === 'handle') return moveHandle(index, to);
-
-  if (scatterStore.getState().active?.phase !== 'dragging')
+  if (kind === 'point' && scatterStore.getState().active?.phase !== 'dragging')
     scatterStore.setState({ active: { index, phase: 'dragging' } });
-  if (!hasMovedPoint && distance(from, to) > 0) {
-    hasMovedPoint = true;
+  if (!hasMoved && distance(from, to) > 0) {
+    hasMoved = true;
     editDrawing(checkpoint);
   }
-  editDrawing((drawing) => movePoint(drawing, index, to));
+  const move = kind === 'point' ? movePoint : moveHandle;
+  editDrawing((drawing) => move(drawing, index, to));
 }
 
 export function releaseCanvas(): void {

@@ -98,7 +98,10 @@ test('Your line is dragged by its handles, down to the least possible sum', asyn
   await expect(app.get('mark-line')).toHaveCount(0);
   for (const x of [15, 85]) await app.drag(await app.onCanvas(x, 50), await app.onCanvas(x, x));
   await expect(page.getByText('Squares 0.0')).toBeVisible();
-  await app.expectStats({ n: '3', r: '1.000' });
+  await app.expectStats({ n: '3', r: '1.000', slope: '?' });
+  await app.tap('action-undo', 'action-undo', 'toggle-line');
+  await expect(page.getByText('Squares 2,900.0')).toBeVisible();
+  await app.expectStats({ n: '3', slope: '1.000' });
 });
 
 test('Your line can reach a best fit that leaves the canvas', async ({ app, page }) => {

@@ -6,7 +6,7 @@ import { COORDINATE, KINDS, MEAN, PROPORTION, SAMPLE_SIZE, SIGMA } from '@/model
 import { ALPHAS } from '@/models/power';
 import { describeResult } from '@/models/powerView';
 import { outlineOf, topCount, zoomAxis } from '@/models/samplingView';
-import { clearPoints, removePoint, selectNeighbour, undo } from '@/models/scatter';
+import { clearPoints, moveHandle, removePoint, selectNeighbour, undo } from '@/models/scatter';
 import { binEdge } from '@/stats/bins';
 import { chanceRange } from '@/stats/binomial';
 import { seededRandom, systemRandom } from '@/stats/random';
@@ -24,10 +24,10 @@ import { samplingStores } from '@/stores/sampling';
 import {
   editDrawing,
   loadScatter,
-  moveHandle,
   placePoint,
   relocatePoint,
   scatterStore,
+  setHandleHeight,
 } from '@/stores/scatter';
 import { dragOnCanvas, pressCanvas, releaseCanvas } from '@/stores/scatterTouch';
 
@@ -154,7 +154,8 @@ test('the scatterplot survives random actions', () => {
       call(placePoint, point),
       call(loadScatter, setup),
       call(editDrawing, fc.constantFrom(...edits)),
-      call(moveHandle, fc.nat(1), point),
+      call(setHandleHeight, fc.nat(1), valueIn(COORDINATE)),
+      call((index, to) => editDrawing((drawing) => moveHandle(drawing, index, to)), fc.nat(1), point),
       call(relocatePoint, fc.nat(20), point),
       call(pressCanvas, finger, fc.constant(0.3), fc.boolean()),
       call(dragOnCanvas, finger),
@@ -163,9 +164,8 @@ test('the scatterplot survives random actions', () => {
     ],
     () => {
       const {
-        drawing: { points, selected = -1 },
+        drawing: { points, handles, selected = -1 },
         fit,
-        handles,
       } = scatterStore.getState();
       expectNoNaN([fit, handles]);
       expect(handles[0].x).toBeLessThan(handles[1].x);

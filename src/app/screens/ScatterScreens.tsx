@@ -47,7 +47,7 @@ export function RegressionScreen(): ReactNode {
       controls={controls}
       runButtons={<ScatterButtons />}
     >
-      <ScatterFigures />
+      <ScatterFigures hasViews />
       <RegressionCard />
     </ModuleShell>
   );

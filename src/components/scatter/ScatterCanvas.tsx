@@ -17,8 +17,8 @@ import { useCanvasTouch } from './useCanvasTouch';
 export type CanvasMode = 'correlation' | 'fit' | 'yours';
 
 export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }): ReactNode {
-  const { drawing, fit, handles, active, isDeleting, revealsBest } = useStore(scatterStore);
-  const { points, selected, showLine, showResiduals } = drawing;
+  const { drawing, fit, active, isDeleting, revealsBest } = useStore(scatterStore);
+  const { points, handles, selected, showLine, showResiduals } = drawing;
   const decimals = useDecimals();
   const touch = useCanvasTouch(mode === 'yours');
 
@@ -58,12 +58,12 @@ export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }):
       {(mode === 'yours' ? revealsBest : showLine) && fit.line && (
         <StraightLine testID="mark-line" line={fit.line} tone="teal" width={3} />
       )}
+      {mode === 'yours' && <Handles handles={handles} />}
       {centre ? (
         <PushDots points={points} centre={centre} diameter={diameter} />
       ) : (
         <Dots testID="mark-points" points={points} tone="purple" diameter={diameter} />
       )}
-      {mode === 'yours' && <Handles handles={handles} />}
       {ringed && <Selection point={ringed} diameter={diameter} phase={active?.phase} />}
     </SquarePlot>
   );

@@ -72,8 +72,8 @@ function CorrelationReading(): ReactNode {
 }
 
 function RegressionReading(): ReactNode {
-  const { drawing, fit, view, handles } = useStore(scatterStore);
-  const { points, showLine, showResiduals, selected } = drawing;
+  const { drawing, fit, view } = useStore(scatterStore);
+  const { points, handles, showLine, showResiduals, selected } = drawing;
   const decimals = useDecimals();
   const isBeside = useLayout().arrangement === 'short';
   if (view === 'yours') {

@@ -8,7 +8,7 @@ import { FieldRow } from '@/components/ui/NumberFields';
 import { Toggle, ToggleRow } from '@/components/ui/Toggle';
 import { COORDINATE } from '@/models/parameters';
 import { clearPoints, undo } from '@/models/scatter';
-import { changeDrawing, editDrawing, moveHandle, scatterStore } from '@/stores/scatter';
+import { changeDrawing, editDrawing, scatterStore, setHandleHeight } from '@/stores/scatter';
 import { useLayout } from '@/theme/layout';
 
 import { PointEditor } from './PointEditor';
@@ -66,15 +66,15 @@ export function ScatterControls({ hasViews }: { hasViews?: boolean }): ReactNode
 
 /** The typed way to move the two handles of Your line. */
 export function HandleFields(): ReactNode {
-  const { view, handles } = usePacedScatter();
+  const { view, drawing } = usePacedScatter();
   if (view !== 'yours') return null;
-  const fields = handles.map(({ x, y }, index) => ({
+  const fields = drawing.handles.map(({ x, y }, index) => ({
     name: `handle-${index + 1}`,
     label: `Height of your line at x = ${x}`,
     symbol: `ŷ at ${x}`,
     range: COORDINATE,
     value: y,
-    onChange: (height: number) => moveHandle(index, { x, y: height }),
+    onChange: (height: number) => setHandleHeight(index, height),
   }));
   return <FieldRow fields={fields} />;
 }
