@@ -43,11 +43,11 @@ export function powerConditions({ kind, n, p0, pTrue }: PowerParams): string | u
   return kind === 'prop' ? (failedConditions(n, p0, 'p₀') ?? failedConditions(n, pTrue)) : undefined;
 }
 
-export function describeNeededN({ situation, neededN }: TestAnalysis): string {
+export function describeNeededN({ situation, neededN, params }: TestAnalysis): string {
   const target = formatProbability(TARGET_POWER, 2);
   if (situation === 'null-true') return 'With H₀ true, no n changes the power';
   return neededN
-    ? `Power reaches ${target} at n = ${neededN}`
+    ? `Power reaches ${target} at n ${params.kind === 'prop' ? '≈' : '='} ${neededN}`
     : `No n up to ${SAMPLE_SIZE.max} reaches power ${target}`;
 }
 
@@ -68,7 +68,7 @@ export function describeResult(
   const truth = formatPlain(underTruth.mean);
   const caveat =
     params.kind === 'prop'
-      ? ` The normal approximation smooths p̂’s steps: ${formatPercent(power, decimals, false)}.`
+      ? ` The normal curve ignores p̂’s steps and says ${formatPercent(power, decimals, false)}.`
       : '';
   if (!canReject) return `No sample of ${params.n} can reject H₀: the cut-off lies beyond every possible p̂.`;
   if (situation === 'null-true') return `H₀ is true, and ${share} raise a false alarm.${caveat}`;

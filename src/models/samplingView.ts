@@ -12,6 +12,8 @@ const PREVIEW_SAMPLES = 50;
 const LEAST_TOP_COUNT = 8;
 /** The count axis grows in steps, so that between them the bars can be seen to rise. */
 const AXIS_GROWTH = 1.25;
+/** An outline more than this many times as tall as the bars runs off the top, rather than flatten them. */
+const TALLEST_OUTLINE = 3;
 
 export interface Histogram {
   bins: Bins;
@@ -96,7 +98,8 @@ export function outlineOf(earlier: SamplingRun, run: SamplingRun): Histogram {
 
 /** Leaves room for the curve even while it is hidden, so that the overlay's switch does not move the bars. */
 export function topCount(run: SamplingRun, outline?: Histogram): number {
-  const heights = [...run.counts, ...(expectedCounts(run) ?? []), ...(outline?.heights ?? [])];
-  const tallest = 1.04 * Math.max(LEAST_TOP_COUNT, curveHeight(run, run.plan.theory.mean), ...heights);
+  const heights = [...run.counts, ...(expectedCounts(run) ?? [])];
+  const own = Math.max(LEAST_TOP_COUNT, curveHeight(run, run.plan.theory.mean), ...heights);
+  const tallest = 1.04 * Math.min(TALLEST_OUTLINE * own, Math.max(own, ...(outline?.heights ?? [])));
   return AXIS_GROWTH ** Math.ceil(Math.log(tallest) / Math.log(AXIS_GROWTH));
 }

@@ -45,7 +45,7 @@ export function layoutFor(width: number, height: number, fontScale: number): Lay
     cardRadius: isCompact ? 28 : 35 * scale,
     width,
     controlsWidth,
-    controlsHeight: clamp(0.56 * height - 228, 116, 356 * scale),
+    controlsHeight: clamp(0.56 * height - 228, 116, 374 * scale),
     stageWidth: isPortrait ? controlsWidth : width - controlsWidth - 3 * gutter,
   };
 }

@@ -40,6 +40,6 @@ export function describeInterval(
   const verdict = outcome === 'hit' ? 'captures' : 'misses';
   return [
     working,
-    `Margin ${shown(margin)} gives ${shown(lo)} to ${shown(hi)}, which ${verdict} ${symbolOf(setup)}`,
+    `Margin ${shown(margin)}: ${shown(lo)} to ${shown(hi)}, which ${verdict} ${symbolOf(setup)}`,
   ];
 }

@@ -78,7 +78,7 @@ function TrueMean(): ReactNode {
     <NumberControl
       name="true"
       label="True mean μ"
-      symbol="μ"
+      symbol={'true\nμ'}
       range={MEAN}
       track={trueMeanTrack({ mu0, sigma })}
       {...muTrue}
@@ -87,7 +87,7 @@ function TrueMean(): ReactNode {
 }
 
 function TrueProportion(): ReactNode {
-  return <ProportionControl name="true" {...useParam('pTrue')} />;
+  return <ProportionControl name="true" symbol={'true\np'} {...useParam('pTrue')} />;
 }
 
 export function PowerControls(): ReactNode {

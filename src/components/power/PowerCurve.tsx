@@ -27,15 +27,17 @@ function CurrentPoint({
   point,
   text,
   isRising,
+  isInValley,
 }: {
   point: Point;
   text: string;
   isRising: boolean;
+  isInValley: boolean;
 }): ReactNode {
   const { x, font } = useFrame();
   const y = useYScale();
-  // The label goes in the empty corner: under the curve where that is high, and over it where it is low.
-  const isBelow = point.y > 0.4;
+  // The label goes in the empty corner: under a high curve or a valley's side, and otherwise over it.
+  const isBelow = point.y > 0.4 || isInValley;
   const side = isBelow === isRising ? 1 : -1;
   return (
     <>
@@ -105,6 +107,7 @@ export function PowerCurve({ size, by }: { size: Size; by: 'value' | 'n' }): Rea
       <CurrentPoint
         point={{ x: isByN ? Math.log(params.n) : truth, y: power }}
         text={current}
+        isInValley={!isByN && params.alt === '!='}
         isRising={
           isByN
             ? powerAt(truth, params.n + 1) >= power

@@ -32,7 +32,9 @@ export function PopulationPanel({
   const detail =
     population.kind === 'mean'
       ? `μ = ${formatFixed(mean, decimals)} · σ = ${formatSpread(sd, decimals)} · skew ${formatFixed(skew, 2)}`
-      : `${formatPercent(mean, decimals)} successes · ${formatPercent(1 - mean, decimals)} failures`;
+      : population.dataset
+        ? `${population.dataset.name}: ${formatPercent(mean, decimals)}`
+        : `${formatPercent(mean, decimals)} successes · ${formatPercent(1 - mean, decimals)} failures`;
   const { isCompact } = useLayout();
   const unit = population.kind === 'mean' && !isCompact && population.dataset.unit;
   const shared = {

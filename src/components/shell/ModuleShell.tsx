@@ -15,6 +15,8 @@ import { SimulationFrame, type FrameParts } from './SimulationFrame';
 
 type OverlayName = 'save' | 'presets' | 'load';
 
+const ROOM_FOR_OFFER = 170;
+
 const OpenOverlayContext = createContext<(overlay: OverlayName) => void>(() => undefined);
 
 export function useOpenOverlay(): (overlay: OverlayName) => void {
@@ -31,8 +33,10 @@ interface Props extends FrameParts {
 export function ModuleShell({ module, controls, controlsLead, ...parts }: Props): ReactNode {
   const [overlay, setOverlay] = useState<OverlayName>();
   const lesson = useStore(lessonStore, (lessons) => lessons[module]);
-  // Where the controls scroll, an open lesson leads them so that it is seen.
-  const isLessonFirst = useLayout().arrangement !== 'landscape' && !controlsLead;
+  const { arrangement, controlsHeight } = useLayout();
+  // Where the controls scroll, a lesson leads them so that it is seen. A mere offer must leave them room.
+  const mayLead = typeof lesson === 'object' || arrangement === 'short' || controlsHeight >= ROOM_FOR_OFFER;
+  const isLessonFirst = arrangement !== 'landscape' && mayLead && !controlsLead;
   const noun = isScatterModule(module) ? 'plot' : 'set-up';
   const close = (): void => setOverlay(undefined);
 

@@ -28,10 +28,10 @@ export function SampleSizeControl(binding: Binding): ReactNode {
   );
 }
 
-export function ProportionControl({ name = 'p', ...binding }: Binding & { name?: string }): ReactNode {
+export function ProportionControl(binding: Binding & { name?: string; symbol?: string }): ReactNode {
   return (
     <NumberControl
-      name={name}
+      name="p"
       label="True proportion p"
       symbol="p"
       range={PROPORTION}
