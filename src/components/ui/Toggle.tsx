@@ -43,5 +43,9 @@ export function Toggle({ name, label, value, onChange }: Props): ReactNode {
 /** Switches share a line where they fit. */
 export function ToggleRow({ children }: { children: ReactNode }): ReactNode {
   const isPortrait = useLayout().arrangement === 'portrait';
-  return <View className={`flex-row flex-wrap ${isPortrait ? 'gap-x-4' : 'gap-x-2.5'}`}>{children}</View>;
+  return (
+    <View className={`flex-row flex-wrap ${isPortrait ? 'gap-x-4' : 'justify-between gap-x-2.5'}`}>
+      {children}
+    </View>
+  );
 }
