@@ -1,14 +1,15 @@
+import { useSyncExternalStore } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { grewFrom, LESSONS } from '@/config/lessons';
 import { isScatterModule, type ModuleId } from '@/config/modules';
-import { alters } from '@/models/parameters';
 
-import { applySetup, useSetupFact } from './setups';
+import { applySetup, readSetup, subscriberOf } from './setups';
 
 interface OpenLesson {
   index: number;
-  isAnswerShown: boolean;
+  /** Until the first step is taken, sentences that would answer the question are held back. */
+  stage: 'predicting' | 'trying' | 'answered';
 }
 
 /** A module with no entry is still offering its first lesson. Nothing here is stored, so each launch offers it again. */
@@ -28,11 +29,17 @@ export function closeLessonsBeforeLoad(module: ModuleId): void {
 export function openLesson(module: ModuleId, index: number, setupIndex = 0): void {
   closeLessonsBeforeLoad(module);
   applySetup(module, LESSONS[module][index].setups[setupIndex]);
-  lessonStore.setState({ [module]: { index, isAnswerShown: false } });
+  const lesson: OpenLesson = { index, stage: 'predicting' };
+  lessonStore.setState({ [module]: lesson });
+  const unsubscribe = subscriberOf(module)(() => {
+    unsubscribe();
+    if (lessonStore.getState()[module] === lesson)
+      lessonStore.setState({ [module]: { index, stage: 'trying' } });
+  });
 }
 
 export function showAnswer(module: ModuleId, lesson: OpenLesson): void {
-  lessonStore.setState({ [module]: { ...lesson, isAnswerShown: true } });
+  lessonStore.setState({ [module]: { ...lesson, stage: 'answered' } });
 }
 
 function useOpenLesson(module: ModuleId): OpenLesson | undefined {
@@ -42,18 +49,15 @@ function useOpenLesson(module: ModuleId): OpenLesson | undefined {
 /** Which of the open lesson's set-ups is on screen, or −1 once the user has left them all. */
 export function useLessonSetupIndex(module: ModuleId): number {
   const lesson = useOpenLesson(module);
-  return useSetupFact(module, (current) =>
-    lesson ? LESSONS[module][lesson.index].setups.findIndex((setup) => grewFrom(setup, current)) : -1,
+  return useSyncExternalStore(subscriberOf(module), () =>
+    lesson
+      ? LESSONS[module][lesson.index].setups.findIndex((setup) => grewFrom(setup, readSetup(module)))
+      : -1,
   );
 }
 
-/** True until the open lesson's answer is shown or any parameter is changed. */
 export function useAwaitsPrediction(module: ModuleId): boolean {
-  const lesson = useOpenLesson(module);
-  return useSetupFact(
-    module,
-    (current) => lesson?.isAnswerShown === false && !alters(current, LESSONS[module][lesson.index].setups[0]),
-  );
+  return useOpenLesson(module)?.stage === 'predicting';
 }
 
 /** The control that the open lesson's steps ask for. */

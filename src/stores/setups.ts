@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react';
-
 import type { ModuleId, ModuleSetups } from '@/config/modules';
 import { setupOf } from '@/models/scatter';
 
@@ -50,10 +48,7 @@ export function applySetup<Module extends ModuleId>(module: Module, setup: Modul
   ACCESS[module].load(setup);
 }
 
-/** Watches one fact about a module's current set-up. */
-export function useSetupFact<Fact extends number | boolean>(
-  module: ModuleId,
-  factOf: (setup: ModuleSetups[ModuleId]) => Fact,
-): Fact {
-  return useSyncExternalStore(ACCESS[module].subscribe, () => factOf(readSetup(module)));
+/** Subscribes to every change in a module, of its set-up or its results. */
+export function subscriberOf(module: ModuleId): SetupAccess<unknown>['subscribe'] {
+  return ACCESS[module].subscribe;
 }

@@ -44,6 +44,8 @@ test('the result is held back only until the first step is taken', async ({ app 
   await expect(app.get('note-result')).toHaveText('Make your prediction first.');
   await app.tap('choice-alpha-0.01');
   await expect(app.get('note-result')).toContainText('25.5% of samples');
+  await app.tap('choice-alpha-0.05');
+  await expect(app.get('note-result')).toContainText('50.9% of samples');
 
   await app.open('/coverage');
   await app.tap('action-offer');

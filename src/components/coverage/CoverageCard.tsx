@@ -37,7 +37,7 @@ function Caption(): ReactNode {
   // The verdict waits for the bar, in a line that is kept for it.
   const working = formula && `${formula}\n${isGrowing ? '…' : verdict}`;
   const method = `${describeMethod(run.setup, level, decimals)}${run.total > 0 ? ' Tap a bar for its working.' : ''}`;
-  const isPredicting = useAwaitsPrediction('coverage') && run.total === 0;
+  const isPredicting = useAwaitsPrediction('coverage');
   useAnnouncement(inspected === undefined ? undefined : working);
   return (
     <SteadyView className="justify-center" style={{ minHeight: (isCompact ? 3.1 : 3.5) * plotFont }}>

@@ -36,15 +36,9 @@ const AREAS: { area: Area; hue: Hue; name: string; meaning: string }[] = [
   { area: 'power', hue: 'purple', name: 'Power', meaning: 'Power: effect found' },
 ];
 
-/** While a lesson waits for a prediction, the sentences that would answer it are held back. */
-function useIsPredicting(): boolean {
-  const hasNoTests = useStore(powerStore, ({ tally }) => tally.total === 0);
-  return useAwaitsPrediction('errors') && hasNoTests;
-}
-
 function Heading({ title, width }: { title: string; width: number }): ReactNode {
   const neededN = useStore(powerStore, ({ analysis }) => describeNeededN(analysis));
-  return <PlotHeading title={title} width={width} detail={useIsPredicting() ? '' : neededN} />;
+  return <PlotHeading title={title} width={width} detail={useAwaitsPrediction('errors') ? '' : neededN} />;
 }
 
 function CurrentView({ size: { width, height } }: { size: Size }): ReactNode {
@@ -95,7 +89,7 @@ function Sentence(): ReactNode {
   const decimals = useDecimals();
   const { isCompact, plotFont } = useLayout();
   const sentence = useStore(powerStore, ({ analysis }) => describeResult(analysis, decimals));
-  const isPredicting = useIsPredicting();
+  const isPredicting = useAwaitsPrediction('errors');
   // Room for the longest sentence, so that the plot holds still during a drag.
   const hasCaveat = useStore(powerStore, ({ analysis }) => analysis.params.kind === 'prop');
   return (

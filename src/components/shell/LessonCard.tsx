@@ -110,7 +110,7 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
               label="The set-up has changed. Start again"
               onPress={() => openLesson(module, state.index)}
             />
-          ) : state.isAnswerShown ? (
+          ) : state.stage === 'answered' ? (
             <Answer>{answer}</Answer>
           ) : (
             <TextButton name="answer" label="Show the answer" onPress={() => showAnswer(module, state)} />
