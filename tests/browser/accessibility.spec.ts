@@ -94,6 +94,8 @@ test('a sheet takes the focus on its Close button, and a tap above it closes it'
 test('points are added, selected, moved and removed by keyboard alone', async ({ app, page }) => {
   const retype = async (name, text) => {
     await keyTo(page, `field-${name}`, 'ControlOrMeta+A');
+    // The field selects its text on a timer, which must not fire between two of these instant keys.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
     await page.keyboard.type(text);
   };
   await app.open('/regression');
