@@ -10,6 +10,8 @@ interface OpenLesson {
   index: number;
   /** Until the first step is taken, sentences that would answer the question are held back. */
   stage: 'predicting' | 'trying' | 'answered';
+  /** On a phone the card can fold down to its steps, to leave room for the controls. */
+  isFolded: boolean;
 }
 
 /** A module with no entry is still offering its first lesson. Nothing here is stored, so each launch offers it again. */
@@ -29,17 +31,17 @@ export function closeLessonsBeforeLoad(module: ModuleId): void {
 export function openLesson(module: ModuleId, index: number, setupIndex = 0): void {
   closeLessonsBeforeLoad(module);
   applySetup(module, LESSONS[module][index].setups[setupIndex]);
-  const lesson: OpenLesson = { index, stage: 'predicting' };
-  lessonStore.setState({ [module]: lesson });
+  lessonStore.setState({ [module]: { index, stage: 'predicting', isFolded: false } });
   const unsubscribe = subscriberOf(module)(() => {
     unsubscribe();
-    if (lessonStore.getState()[module] === lesson)
-      lessonStore.setState({ [module]: { index, stage: 'trying' } });
+    const lesson = lessonStore.getState()[module];
+    if (typeof lesson === 'object' && lesson.stage === 'predicting')
+      changeLesson(module, lesson, { stage: 'trying' });
   });
 }
 
-export function showAnswer(module: ModuleId, lesson: OpenLesson): void {
-  lessonStore.setState({ [module]: { ...lesson, stage: 'answered' } });
+export function changeLesson(module: ModuleId, lesson: OpenLesson, change: Partial<OpenLesson>): void {
+  lessonStore.setState({ [module]: { ...lesson, ...change } });
 }
 
 function useOpenLesson(module: ModuleId): OpenLesson | undefined {

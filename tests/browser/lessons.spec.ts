@@ -53,3 +53,14 @@ test('the result is held back only until the first step is taken', async ({ app 
   await app.tap('action-simulate-100');
   await expect(app.get('interval-caption')).toContainText('95% of samples');
 });
+
+test('a folded card stays folded through the steps, and unfolds when the lesson is opened again', async ({
+  app,
+}) => {
+  await app.open('/means');
+  await app.tap('action-offer', 'action-fold', 'action-draw-10');
+  await app.expectStats({ count: '10' });
+  await expect(app.get('action-answer')).toHaveCount(0);
+  await app.tap('action-presets', 'choice-preset-larger-n');
+  await expect(app.get('action-answer')).toBeVisible();
+});

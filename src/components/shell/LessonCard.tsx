@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,7 +11,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { LESSONS } from '@/config/lessons';
 import type { ModuleId } from '@/config/modules';
-import { closeLesson, lessonStore, openLesson, showAnswer, useLessonSetupIndex } from '@/stores/lessons';
+import { changeLesson, closeLesson, lessonStore, openLesson, useLessonSetupIndex } from '@/stores/lessons';
 import { useLayout } from '@/theme/layout';
 import { keepTogether } from '@/utils/format';
 
@@ -39,10 +39,8 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
   const state = useStore(lessonStore, (lessons) => lessons[module]);
   const setupIndex = useLessonSetupIndex(module);
   const { isCompact } = useLayout();
-  // On a phone the card can fold down to its steps, to leave room for the controls.
-  const [foldedAt, setFoldedAt] = useState<typeof state>();
   if (state === 'closed') return null;
-  const isFolded = isCompact && state !== undefined && foldedAt === state;
+  const isFolded = isCompact && state?.isFolded;
   const { title, question, steps, answer, setups } = LESSONS[module][state?.index ?? 0];
   const heading = isFolded ? (
     <Txt variant="caption" tone="text" style={{ flex: 1, marginVertical: 4 }}>
@@ -75,7 +73,7 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
             name="fold"
             label={isFolded ? 'Show the whole lesson' : 'Show only the steps'}
             icon={isFolded ? 'chevron-down' : 'chevron-up'}
-            onPress={() => setFoldedAt(isFolded ? undefined : state)}
+            onPress={() => changeLesson(module, state, { isFolded: !isFolded })}
           />
         )}
         <IconButton
@@ -113,7 +111,11 @@ export function LessonCard({ module }: { module: ModuleId }): ReactNode {
           ) : state.stage === 'answered' ? (
             <Answer>{answer}</Answer>
           ) : (
-            <TextButton name="answer" label="Show the answer" onPress={() => showAnswer(module, state)} />
+            <TextButton
+              name="answer"
+              label="Show the answer"
+              onPress={() => changeLesson(module, state, { stage: 'answered' })}
+            />
           )}
         </>
       )}
