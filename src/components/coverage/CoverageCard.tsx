@@ -36,7 +36,9 @@ function Caption(): ReactNode {
   const [formula, verdict] = estimate ? describeInterval(run, estimate, level, decimals) : [];
   // The verdict waits for the bar, in a line that is kept for it.
   const working = formula && `${formula}\n${isGrowing ? '…' : verdict}`;
-  const method = `${describeMethod(run.setup, level, decimals)}${run.total > 0 ? ' Tap a bar for its working.' : ''}`;
+  const caption =
+    working ??
+    `${describeMethod(run.setup, level, decimals)}${run.total > 0 ? ' Tap a bar for its working.' : ''}`;
   const isPredicting = useAwaitsPrediction('coverage');
   useAnnouncement(inspected === undefined ? undefined : working);
   return (
@@ -48,7 +50,7 @@ function Caption(): ReactNode {
         centred
         tight
       >
-        {isPredicting ? PREDICT_FIRST : (working ?? method)}
+        {isPredicting ? PREDICT_FIRST : caption}
       </Txt>
     </SteadyView>
   );
