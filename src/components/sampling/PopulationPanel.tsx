@@ -39,7 +39,7 @@ export function PopulationPanel({
   const unit = population.kind === 'mean' && !isCompact && population.dataset.unit;
   const shared = {
     name: 'population',
-    summary: `Population: ${population.dataset?.name ?? 'a chosen proportion'}. ${detail}`,
+    summary: `Population: ${population.kind === 'mean' ? `${population.dataset.name}. ` : ''}${detail}`,
     size,
     margins,
   };

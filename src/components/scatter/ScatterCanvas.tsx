@@ -32,7 +32,7 @@ export function ScatterCanvas({ size, mode }: { size: Size; mode: CanvasMode }):
     `Scatterplot of ${formatCountOf(points.length, 'point')}`,
     describeFit(fit),
     fit.r !== undefined && `r = ${formatFixed(fit.r, decimals)}`,
-    fit.line && formatEquation(fit.line, decimals),
+    (mode !== 'yours' || revealsBest) && fit.line && formatEquation(fit.line, decimals),
     ringed && `Selected: x ${ringed.x}, y ${ringed.y}`,
   ];
   const emptyHint = isDeleting ? 'Switch off Delete to add points' : 'Tap anywhere to add a point';
