@@ -98,12 +98,8 @@ export function PowerControls(): ReactNode {
   // Where the controls scroll, the two sliders lead them.
   const isScrolling = useLayout().arrangement !== 'landscape';
   const isMean = kind.value === 'mean';
-  const sliders = (
-    <>
-      <SampleSizeControl {...n} />
-      {isMean ? <TrueMean /> : <TrueProportion />}
-    </>
-  );
+  const sampleSize = <SampleSizeControl {...n} />;
+  const trueValue = isMean ? <TrueMean /> : <TrueProportion />;
   const isAlphaFirst = useLessonControl('errors') === 'alpha' && isScrolling;
   const significance = (
     <Segmented name="alpha" label="Significance level α" symbol="α" options={ALPHA_OPTIONS} {...alpha} />
@@ -112,10 +108,12 @@ export function PowerControls(): ReactNode {
   return (
     <>
       {isAlphaFirst && significance}
-      {isScrolling && sliders}
+      {isScrolling && sampleSize}
+      {isScrolling && trueValue}
       <KindControl {...kind} />
       {isMean ? <NullMean /> : <NullProportion />}
-      {!isScrolling && sliders}
+      {!isScrolling && trueValue}
+      {!isScrolling && sampleSize}
       <Segmented
         name="alt"
         label="Alternative"
